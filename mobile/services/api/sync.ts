@@ -1,0 +1,49 @@
+import {
+  changesResponseSchema,
+  encodeChange,
+  encodeTimestamp,
+  historyResponseSchema,
+  syncResponseSchema,
+  type Change,
+  type ChangeResult,
+  type Entity,
+  type SyncPage,
+  type SyncQuery,
+} from '@lotline/core';
+import type { HttpClient } from './httpClient';
+
+export type PageRequest = Omit<SyncQuery, 'format'>;
+
+/** `GET /sync` and `POST /changes`. Both reject with an error from `./errors`. */
+export interface SyncBackend {
+  fetchPage(request: PageRequest, signal: AbortSignal): Promise<SyncPage>;
+  sendChanges(
+    changes: Change[],
+    epoch: string | undefined,
+  ): Promise<{ results: ChangeResult[]; epoch?: string }>;
+}
+
+export function createSyncBackend(client: HttpClient): SyncBackend {
+  return {
+    fetchPage({ since, entities, ...paging }, signal) {
+      const params = {
+        ...paging,
+        since: since === undefined ? undefined : encodeTimestamp(since),
+        entities: entities?.join(','),
+        format: 'columns',
+      };
+      return client.requestJson(syncResponseSchema, { url: '/sync', params, signal });
+    },
+    sendChanges(changes, epoch) {
+      const data = { changes: changes.map(encodeChange), epoch };
+      return client.requestJson(changesResponseSchema, { method: 'POST', url: '/changes', data });
+    },
+  };
+}
+
+export function fetchHistory(
+  client: HttpClient,
+  params: { entity: Entity; id: string; before?: string },
+) {
+  return client.requestJson(historyResponseSchema, { url: '/history', params });
+}

@@ -1,0 +1,33 @@
+import { clamp } from 'es-toolkit';
+import { hasStatus, TimeoutError } from '@/services/api/errors';
+
+// A request twice as large as one this fast still completes within the 10 s timeout.
+const FAST_RESPONSE_MS = 2500;
+
+/** A request size that shrinks when a request may have been too large, and recovers on a fast link. */
+export class AdaptiveLimit {
+  value: number;
+
+  constructor(
+    private readonly minimum: number,
+    private readonly maximum: number,
+  ) {
+    this.value = maximum;
+  }
+
+  isReduced(): boolean {
+    return this.value < this.maximum;
+  }
+
+  recordFailure(error: unknown, requestSize: number): void {
+    if (error instanceof TimeoutError || hasStatus(error, 400, 413)) this.setValue(requestSize / 4);
+  }
+
+  recordSuccess(durationMs: number): void {
+    if (durationMs < FAST_RESPONSE_MS) this.setValue(this.value * 2);
+  }
+
+  private setValue(value: number): void {
+    this.value = clamp(Math.floor(value), this.minimum, this.maximum);
+  }
+}

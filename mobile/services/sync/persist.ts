@@ -1,0 +1,25 @@
+import { NEVER_SYNCED, type RowsByEntity } from '@lotline/core';
+import { isEqual, mapValues } from 'es-toolkit';
+import type { SyncContext } from './context';
+import type { Manifest } from './storage/rowCache';
+
+/** Writes server rows to the cache, then shows them. Writes nothing if nothing is new. */
+export async function persistRows(
+  { cache, replica, queue }: SyncContext,
+  rows: RowsByEntity,
+  update: Partial<Manifest>,
+): Promise<void> {
+  const hasRows = Object.values(rows).some((entityRows) => entityRows.length > 0);
+  if (!hasRows && isEqual(cache.manifest, { ...cache.manifest, ...update })) return;
+  await cache.commitRows(rows, update);
+  replica.putConfirmedRows(rows, queue.items);
+}
+
+/** Removes the rows that the cache already has in the same or a later version. */
+export function omitKnownRows({ replica }: SyncContext, rows: RowsByEntity): RowsByEntity {
+  return mapValues(rows, (entityRows, entity) =>
+    entityRows?.filter(
+      (row) => row.syncedAt > (replica.findConfirmedRow(entity, row.id)?.syncedAt ?? NEVER_SYNCED),
+    ),
+  );
+}

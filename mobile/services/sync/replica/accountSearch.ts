@@ -1,0 +1,65 @@
+import {
+  normalizeSearchText,
+  parseSearchTerms,
+  type Account,
+  type AnyRow,
+  type Entity,
+  type Row,
+} from '@lotline/core';
+
+interface SearchSource {
+  listRows<E extends Entity>(entity: E): readonly Row<E>[];
+  listChildren<E extends Entity>(entity: E, parentId: string): readonly Row<E>[];
+}
+
+/** Searches accounts by their own text and by that of their contacts and jobsites. */
+export class AccountSearch {
+  private readonly searchTextsByAccountId = new Map<unknown, string>();
+  /** In the order of the account list. Undefined after a change. */
+  private orderedSearchTexts: string[] | undefined;
+
+  constructor(private readonly source: SearchSource) {}
+
+  invalidateRow(entity: Entity, row: AnyRow): void {
+    if (entity !== 'account' && entity !== 'contact' && entity !== 'jobsite') return;
+    this.searchTextsByAccountId.delete(entity === 'account' ? row.id : row.accountId);
+    this.orderedSearchTexts = undefined;
+  }
+
+  findAccounts(query: string): readonly Account[] {
+    const accounts = this.source.listRows('account');
+    const [firstTerm, ...otherTerms] = parseSearchTerms(query);
+    if (!firstTerm) return accounts;
+
+    const searchTexts = (this.orderedSearchTexts ??= accounts.map((account) =>
+      this.getSearchText(account),
+    ));
+    return accounts.filter((_account, index) => {
+      const searchText = searchTexts[index] ?? '';
+      return (
+        searchText.includes(firstTerm) && otherTerms.every((term) => searchText.includes(term))
+      );
+    });
+  }
+
+  /** Builds the account's search text unless it is cached. */
+  getSearchText(account: Account): string {
+    const searchText = this.searchTextsByAccountId.get(account.id) ?? this.buildSearchText(account);
+    this.searchTextsByAccountId.set(account.id, searchText);
+    return searchText;
+  }
+
+  private buildSearchText({ id, name, address }: Account): string {
+    const values: (string | null | undefined)[] = [name, address?.line1, address?.city];
+    for (const { firstName, lastName, email, phone, mobile } of this.source.listChildren(
+      'contact',
+      id,
+    )) {
+      values.push(firstName, lastName, email, phone, mobile);
+    }
+    for (const jobsite of this.source.listChildren('jobsite', id)) {
+      values.push(jobsite.label, jobsite.address?.line1, jobsite.address?.city);
+    }
+    return normalizeSearchText(values.filter(Boolean).join('\n'));
+  }
+}
