@@ -1,0 +1,4 @@
+import { assertServerReachable } from '../dev/databases';
+import { runCommand } from '../server/runCommand';
+
+runCommand(assertServerReachable);
