@@ -5,7 +5,7 @@ import palette from './palette.json';
 export const { colors, tones } = palette;
 export type Tone = keyof typeof tones;
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
+export const spacing = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const radii = { tag: 6, iconButton: 8, input: 12, card: 14, sheet: 20, pill: 999 };
 export const sizes = {
   touchTarget: 44,
@@ -14,6 +14,8 @@ export const sizes = {
   tabBar: 62,
   tabBarMargin: 14,
 };
+
+export const floatingShadow = `0 4px 12px ${colors.shadow}`;
 
 export const typography = {
   display: {

@@ -90,7 +90,7 @@ test('a failed upload can be retried by hand', async ({ app, manager, account })
   await addPhoto(app, account.id);
   await runTimersUntil(app, () => listUploads(app)[0].hasFailed);
   uploadFile.mockRestore();
-  await getUploader(app).retryUpload(listUploads(app)[0]);
+  await getUploader(app).retryUpload(listUploads(app)[0].id);
   await expect.poll(() => listServerFiles(manager)).toHaveLength(1);
 });
 

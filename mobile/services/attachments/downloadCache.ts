@@ -1,7 +1,12 @@
 import type { AttachmentTransfers, FileVariant } from '@/services/api/attachments';
 import type { FileStore } from '@/services/device/ports';
 import type { StorageScope } from '@/services/sync/storage/scopedStorage';
-import { buildLocation, getFileLocation, type FileDescriptor } from './fileLocations';
+import {
+  buildLocation,
+  getDownloadLocation,
+  getUploadLocation,
+  type FileDescriptor,
+} from './fileLocations';
 
 /** Local copies of attachments. Thumbnails stay until sign-out; the system may purge full files. */
 export class DownloadCache {
@@ -13,14 +18,14 @@ export class DownloadCache {
 
   /** Prefers the file of a pending upload, which the server may not have yet. */
   async getFileUri(file: FileDescriptor, variant: FileVariant): Promise<string> {
-    const uploadUri = await this.files.findFileUri(getFileLocation(this.scope, 'uploads', file));
+    const uploadUri = await this.files.findFileUri(getUploadLocation(this.scope, file));
     return uploadUri ?? this.downloadIfMissing(file, variant);
   }
 
   async downloadIfMissing(file: FileDescriptor, variant: FileVariant): Promise<string> {
     const location =
       variant === 'file'
-        ? getFileLocation(this.scope, 'downloads', file)
+        ? getDownloadLocation(this.scope, file)
         : buildLocation(this.scope, 'thumbnails', `${file.id}.jpg`);
     if (!(await this.files.findFileUri(location)))
       await this.transfers.downloadFile(file.id, variant, location);

@@ -6,7 +6,7 @@ import type { StorageScope } from '@/services/sync/storage/scopedStorage';
 const MAX_LOCAL_NAME_LENGTH = 55;
 
 const ROOTS = { uploads: 'documents', thumbnails: 'documents', downloads: 'cache' } as const;
-export type FileCategory = keyof typeof ROOTS;
+type FileCategory = keyof typeof ROOTS;
 
 export interface FileDescriptor {
   id: string;
@@ -26,16 +26,20 @@ export function buildLocation(
   };
 }
 
-/** The file keeps its display name, because the system's share sheet shows it. */
-export function getFileLocation(
+/** Independent of `fileName`, which can change while the upload is queued. */
+export function getUploadLocation(
   scope: StorageScope,
-  category: FileCategory,
-  file: FileDescriptor,
+  { id, mimeType }: FileDescriptor,
 ): FileLocation {
+  return buildLocation(scope, 'uploads', id, ensureFileExtension('Attachment', mimeType));
+}
+
+/** The file keeps its display name, because the system's share sheet shows it. */
+export function getDownloadLocation(scope: StorageScope, file: FileDescriptor): FileLocation {
   const characters = [...file.fileName.replace(/[^\p{L}\p{M}\p{N} ._()-]|^\./gu, '_')];
   const localName = ensureFileExtension(
     characters.slice(0, MAX_LOCAL_NAME_LENGTH).join(''),
     file.mimeType,
   );
-  return buildLocation(scope, category, file.id, localName);
+  return buildLocation(scope, 'downloads', file.id, localName);
 }

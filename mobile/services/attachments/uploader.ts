@@ -1,40 +1,16 @@
-import { isImageType } from '@lotline/core';
-import { attemptAsync, noop } from 'es-toolkit';
-import { z } from 'zod';
-import { createStore } from 'zustand/vanilla';
+import { isDeleted, isImageType, type AnyRow } from '@lotline/core';
+import { noop } from 'es-toolkit';
 import type { AttachmentTransfers } from '@/services/api/attachments';
 import { ConnectionError, hasStatus, TimeoutError } from '@/services/api/errors';
 import type { Clock, FileStore, PickedFile } from '@/services/device/ports';
 import type { SyncEngine } from '@/services/sync/engine';
 import { getRetryDelay } from '@/services/sync/schedule';
-import { DurableList } from '@/services/sync/storage/durableList';
-import { StorageError, type ScopedStorage } from '@/services/sync/storage/scopedStorage';
+import type { ScopedStorage } from '@/services/sync/storage/scopedStorage';
 import type { DownloadCache } from './downloadCache';
-import { buildLocation, getFileLocation } from './fileLocations';
+import { getUploadLocation } from './fileLocations';
+import { UploadQueue, type Upload, type UploadTarget } from './uploadQueue';
 
 const MAX_RETRY_COUNT = 3;
-
-const uploadSchema = z.object({
-  id: z.string(),
-  accountId: z.string(),
-  jobsiteId: z.string().optional(),
-  fileName: z.string(),
-  mimeType: z.string(),
-  createdAt: z.number(),
-  failureCount: z.number(),
-  /** No automatic retry is left. */
-  hasFailed: z.boolean(),
-  /** Why the server refused the file. */
-  refusal: z.string().optional(),
-});
-
-export type Upload = z.output<typeof uploadSchema>;
-export type UploadTarget = Pick<Upload, 'accountId' | 'jobsiteId'>;
-
-interface UploaderState {
-  uploads: readonly Upload[];
-  progress?: { id: string; fraction: number };
-}
 
 interface UploaderDependencies {
   engine: SyncEngine;
@@ -51,15 +27,15 @@ interface UploaderDependencies {
  * when a pull has brought its row; until then sending it again is harmless.
  */
 export class Uploader {
-  readonly store = createStore<UploaderState>(() => ({ uploads: [] }));
-  private readonly queue: DurableList<Upload>;
-  private queueLoad: Promise<void> | undefined;
+  readonly store: UploadQueue['store'];
+  private readonly queue: UploadQueue;
   private isProcessing = false;
   private isRerunRequested = false;
 
   constructor(private readonly dependencies: UploaderDependencies) {
-    this.queue = new DurableList(dependencies.storage, 'uploads/', uploadSchema);
-    this.loadQueue().catch(noop);
+    this.queue = new UploadQueue(dependencies.storage, dependencies.files);
+    this.store = this.queue.store;
+    this.queue.loadUploads().catch(noop);
     dependencies.engine.store.subscribe((state, previous) => {
       const hasSyncSucceeded = previous.isSyncing && !state.isSyncing && !state.failure;
       // After a storage error the items stay queued, and the next sync processes them again.
@@ -72,57 +48,39 @@ export class Uploader {
     { uri, fileName, mimeType }: PickedFile,
     { accountId, jobsiteId }: UploadTarget,
   ): Promise<void> {
-    const { engine, files, storage, createId } = this.dependencies;
-    await this.loadQueue();
-    const file = { id: createId(), fileName, mimeType };
-    try {
-      await files.copyFile(uri, getFileLocation(storage.scope, 'uploads', file));
-      await this.saveUpload({
-        ...file,
-        accountId,
-        jobsiteId,
-        createdAt: engine.getTime(),
-        hasFailed: false,
-        failureCount: 0,
-      });
-    } catch (cause) {
-      await this.deleteFile(file.id);
-      throw new StorageError({ cause });
-    }
+    const { engine, createId } = this.dependencies;
+    const file = { id: createId(), fileName, mimeType, createdAt: engine.getTime() };
+    await this.queue.addUpload(
+      { ...file, accountId, jobsiteId, hasFailed: false, failureCount: 0 },
+      uri,
+    );
     void engine.requestSync();
   }
 
-  async retryUpload(upload: Upload): Promise<void> {
-    await this.saveUpload({ ...upload, hasFailed: false, failureCount: 0, refusal: undefined });
+  async retryUpload(id: string): Promise<void> {
+    await this.queue.updateUpload(id, { hasFailed: false, failureCount: 0, refusal: undefined });
     void this.dependencies.engine.requestSync();
   }
 
-  async removeUpload(id: string): Promise<void> {
-    await this.queue.removeItems([id]);
-    this.store.setState({ uploads: this.queue.items });
-    await this.deleteFile(id);
+  /** Works both before and after the upload. */
+  renameAttachment(id: string, fileName: string): Promise<void> {
+    if (this.queue.findUpload(id))
+      return this.queue.updateUpload(id, { fileName, deferredOp: 'update' });
+    return this.saveChange(id, 'update', { fileName });
   }
 
-  /** Loads once. A failed load is retried by the next call. */
-  private loadQueue(): Promise<void> {
-    this.queueLoad ??= this.queue.loadItems().then(
-      () => this.store.setState({ uploads: this.queue.items }),
-      (error: unknown) => {
-        this.queueLoad = undefined;
-        throw error;
-      },
-    );
-    return this.queueLoad;
+  /** Works both before and after the upload. */
+  deleteAttachment(id: string): Promise<void> {
+    if (this.queue.findUpload(id)) return this.queue.updateUpload(id, { deferredOp: 'delete' });
+    return this.saveChange(id, 'delete', {});
   }
 
-  private async saveUpload(upload: Upload): Promise<void> {
-    await this.queue.putItem(upload);
-    this.store.setState({ uploads: this.queue.items });
-  }
-
-  private deleteFile(id: string): Promise<void> {
-    const { files, storage } = this.dependencies;
-    return files.deleteDirectory(buildLocation(storage.scope, 'uploads', id));
+  private saveChange(
+    entityId: string,
+    op: 'update' | 'delete',
+    payload: { fileName?: string },
+  ): Promise<void> {
+    return this.dependencies.engine.saveChange({ entity: 'attachment', entityId, op, payload });
   }
 
   private async processQueue(): Promise<void> {
@@ -130,27 +88,37 @@ export class Uploader {
     if (this.isProcessing) return;
     this.isProcessing = true;
     try {
-      await this.loadQueue();
+      await this.queue.loadUploads();
       while (this.isRerunRequested) {
         this.isRerunRequested = false;
-        for (const upload of this.queue.items) {
-          if (this.queue.items.includes(upload)) await this.processUpload(upload);
-        }
+        for (const id of this.queue.listUploadIds()) await this.processUpload(id);
       }
     } finally {
       this.isProcessing = false;
     }
   }
 
-  private async processUpload(upload: Upload): Promise<void> {
+  private async processUpload(id: string): Promise<void> {
+    const upload = this.queue.findUpload(id);
     const { replica, queue: changes, failure } = this.dependencies.engine.store.getState();
-    if (replica.findConfirmedRow('attachment', upload.id)) return this.removeUpload(upload.id);
+    if (!upload || failure) return;
 
+    const row = replica.findRow('attachment', id);
+    if (row || upload.deferredOp === 'delete') return this.finishUpload(upload, row);
+
+    const parentIds = [upload.accountId, upload.jobsiteId];
     const isParentQueued = changes.some(
-      ({ op, entityId }) =>
-        op === 'create' && [upload.accountId, upload.jobsiteId].includes(entityId),
+      ({ op, entityId }) => op === 'create' && parentIds.includes(entityId),
     );
-    if (!upload.hasFailed && !isParentQueued && !failure) await this.sendUpload(upload);
+    if (!upload.hasFailed && !isParentQueued) await this.sendUpload(upload);
+  }
+
+  private async finishUpload(
+    { id, fileName, deferredOp }: Upload,
+    row: AnyRow | undefined,
+  ): Promise<void> {
+    if (deferredOp && row && !isDeleted(row)) await this.saveChange(id, deferredOp, { fileName });
+    await this.queue.removeUpload(id);
   }
 
   private async sendUpload(upload: Upload): Promise<void> {
@@ -158,15 +126,14 @@ export class Uploader {
     const setProgress = (fraction: number) =>
       this.store.setState({ progress: { id: upload.id, fraction } });
     setProgress(0);
-    const [error] = await attemptAsync(() =>
-      transfers.uploadFile(upload, getFileLocation(storage.scope, 'uploads', upload), setProgress),
-    );
     try {
-      if (error) return await this.recordFailure(upload, error);
+      await transfers.uploadFile(upload, getUploadLocation(storage.scope, upload), setProgress);
       // The local file is about to be deleted, and its thumbnail must stay available offline.
       if (isImageType(upload.mimeType))
         await downloads.downloadIfMissing(upload, 'thumbnail').catch(noop);
       await engine.requestSync();
+    } catch (error) {
+      await this.recordFailure(upload, error);
     } finally {
       this.store.setState({ progress: undefined });
     }
@@ -179,7 +146,7 @@ export class Uploader {
     const failureCount = upload.failureCount + 1;
     const refusal = hasStatus(error, 400, 404, 413, 415) ? error.message : undefined;
     const hasFailed = refusal !== undefined || failureCount > MAX_RETRY_COUNT;
-    await this.saveUpload({ ...upload, failureCount, refusal, hasFailed });
+    await this.queue.updateUpload(upload.id, { failureCount, refusal, hasFailed });
     const { clock, engine } = this.dependencies;
     if (!hasFailed) clock.startTimer(() => void engine.requestSync(), getRetryDelay(failureCount));
   }

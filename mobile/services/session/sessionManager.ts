@@ -60,9 +60,14 @@ export class SessionManager {
     const session = sessionSchema.parse({ ...credentials, serverUrl: this.dependencies.serverUrl });
     await this.dependencies.secrets.setItem(SESSION_KEY, JSON.stringify(session));
     // Two engines must never share one member's storage, even after two overlapping sign-ins.
+    await this.stopServices();
+    this.activateSession(session);
+  }
+
+  /** Stops syncing without ending the stored session. */
+  async stopServices(): Promise<void> {
     const state = this.store.getState();
     if (state.status === 'signedIn') await state.services.stopServices();
-    this.activateSession(session);
   }
 
   async createCompany(name: string): Promise<void> {

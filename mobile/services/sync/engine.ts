@@ -72,6 +72,13 @@ export class SyncEngine {
     await this.dismissNotices([notice.id]);
   }
 
+  /** Retries a group's changes in order, and stops at the first one that cannot be saved. */
+  async retryNoticeGroup(groupId: string): Promise<void> {
+    for (const notice of this.context.notices.items) {
+      if (notice.groupId === groupId && notice.kind !== 'restored') await this.retryNotice(notice);
+    }
+  }
+
   async dismissNotices(noticeIds: string[]): Promise<void> {
     await this.context.notices.removeItems(noticeIds);
     publishState(this.context);

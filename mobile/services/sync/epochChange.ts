@@ -76,13 +76,15 @@ export async function finishEpochChange(context: SyncContext): Promise<void> {
   if (!isEpochChanging(context)) return;
   const { cache, notices, replica, queue } = context;
   const groupId = `restored/${cache.manifest.epoch}`;
-  for (const { entity, row } of selectLostRows(await compareRetiredRows(context))) {
+  for (const { entity, row, serverRow } of selectLostRows(await compareRetiredRows(context))) {
+    // A tombstone has no content, so the server's row identifies what had been deleted.
+    const values = isDeleted(row) ? { ...serverRow, ...row } : row;
     await notices.putItem({
       kind: 'restored',
       id: `${groupId}/${row.id}`,
       groupId,
       entity,
-      values: row,
+      values,
     });
   }
   await cache.commitRows({}, { retiredSegments: [] });

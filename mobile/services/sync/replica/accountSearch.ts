@@ -17,6 +17,7 @@ export class AccountSearch {
   private readonly searchTextsByAccountId = new Map<unknown, string>();
   /** In the order of the account list. Undefined after a change. */
   private orderedSearchTexts: string[] | undefined;
+  private lastResult: { query: string; accounts: readonly Account[] } | undefined;
 
   constructor(private readonly source: SearchSource) {}
 
@@ -24,9 +25,24 @@ export class AccountSearch {
     if (entity !== 'account' && entity !== 'contact' && entity !== 'jobsite') return;
     this.searchTextsByAccountId.delete(entity === 'account' ? row.id : row.accountId);
     this.orderedSearchTexts = undefined;
+    this.lastResult = undefined;
   }
 
+  /** Returns the same array until `query` or the searched rows change. */
   findAccounts(query: string): readonly Account[] {
+    if (this.lastResult?.query !== query)
+      this.lastResult = { query, accounts: this.scanAccounts(query) };
+    return this.lastResult.accounts;
+  }
+
+  /** Builds the account's search text unless it is cached. */
+  getSearchText(account: Account): string {
+    const searchText = this.searchTextsByAccountId.get(account.id) ?? this.buildSearchText(account);
+    this.searchTextsByAccountId.set(account.id, searchText);
+    return searchText;
+  }
+
+  private scanAccounts(query: string): readonly Account[] {
     const accounts = this.source.listRows('account');
     const [firstTerm, ...otherTerms] = parseSearchTerms(query);
     if (!firstTerm) return accounts;
@@ -40,13 +56,6 @@ export class AccountSearch {
         searchText.includes(firstTerm) && otherTerms.every((term) => searchText.includes(term))
       );
     });
-  }
-
-  /** Builds the account's search text unless it is cached. */
-  getSearchText(account: Account): string {
-    const searchText = this.searchTextsByAccountId.get(account.id) ?? this.buildSearchText(account);
-    this.searchTextsByAccountId.set(account.id, searchText);
-    return searchText;
   }
 
   private buildSearchText({ id, name, address }: Account): string {

@@ -25,7 +25,7 @@ const sortOrders: { [E in Entity]: SortOrder<Row<E>> } = {
   },
   attachment: { getSortKey: (attachment) => -attachment.createdAt },
   activity: { getSortKey: (activity) => -activity.occurredAt },
-  taskComment: { getSortKey: (comment) => comment.createdAt },
+  taskComment: { getSortKey: (comment) => -comment.createdAt },
 };
 
 export function getSortKey(entity: Entity, row: AnyRow): SortKey {

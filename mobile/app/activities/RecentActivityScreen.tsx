@@ -1,0 +1,26 @@
+import { ActivityCard } from '@/components/activity/ActivityEntry';
+import { SyncedEmptyState } from '@/components/sync/SyncedEmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { VirtualList } from '@/components/ui/VirtualList';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useRows } from '@/hooks/useRows';
+
+export function RecentActivityScreen() {
+  const activities = useRows('activity');
+  const now = useCurrentTime();
+  return (
+    <Screen title="Recent activity">
+      <VirtualList
+        data={activities}
+        renderItem={({ item }) => <ActivityCard activity={item} now={now} />}
+        ListEmptyComponent={
+          <SyncedEmptyState
+            icon="pulse-outline"
+            title="No activity yet."
+            hint="Open an account to log a call, a visit or a note."
+          />
+        }
+      />
+    </Screen>
+  );
+}
