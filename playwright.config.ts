@@ -1,0 +1,20 @@
+import { availableParallelism } from 'node:os';
+import { defineConfig } from '@playwright/test';
+import { findChromium, PHONE_OPTIONS } from './test/support/browser';
+
+export default defineConfig({
+  testDir: 'test/journeys',
+  globalSetup: './test/journeys/globalSetup.ts',
+  fullyParallel: true,
+  workers: Math.min(3, availableParallelism()),
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    ...PHONE_OPTIONS,
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+});

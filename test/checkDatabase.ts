@@ -1,4 +1,0 @@
-import { assertServerReachable } from '../dev/databases';
-import { runCommand } from '../server/runCommand';
-
-runCommand(assertServerReachable);

@@ -1,0 +1,5 @@
+import { exportPreview } from '../support/expo';
+
+export default async function buildPreview() {
+  await exportPreview();
+}
