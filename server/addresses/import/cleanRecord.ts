@@ -49,7 +49,8 @@ function toTitleCase(text: string, region = ''): string {
 }
 
 function formatCodeOrName(text: string): string {
-  return text.length <= 3 ? text.toUpperCase() : toTitleCase(text);
+  const code = text.replaceAll('.', '').toUpperCase();
+  return code.length <= 3 ? code : toTitleCase(text);
 }
 
 /** Undoes a spreadsheet's number formats: "12.0", "1,200" and "'12". */
