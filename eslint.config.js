@@ -44,12 +44,10 @@ const WORKSPACES = ['core', 'server', 'mobile'];
 
 const layerZones = Object.entries(LAYERS).flatMap(([workspace, layers]) => {
   const toPaths = (names) => names.map((name) => `${workspace}/${name}`);
-  return layers
-    .slice(1)
-    .map((layer, index) => ({
-      target: toPaths(layer),
-      from: toPaths(layers.slice(0, index + 1).flat()),
-    }));
+  return layers.slice(1).map((layer, index) => ({
+    target: toPaths(layer),
+    from: toPaths(layers.slice(0, index + 1).flat()),
+  }));
 });
 const workspaceZones = WORKSPACES.map((workspace) => ({
   target: workspace,
