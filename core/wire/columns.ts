@@ -1,3 +1,4 @@
+import { union } from 'es-toolkit';
 import type { AnyRow, FieldValues } from '../schemas/rows';
 import { isTimestampField } from './encoding';
 
@@ -18,8 +19,11 @@ export function getBaseTimestampField(field: string): string | undefined {
 const BASE_FIELDS_IN_DECODE_ORDER = ['syncedAt', 'updatedAt', 'createdAt'];
 
 export function decodeColumns(columns: Columns): AnyRow[] {
-  const rows = (columns.id ?? []).map((): FieldValues => ({}));
-  for (const field of new Set(['id', ...BASE_FIELDS_IN_DECODE_ORDER, ...Object.keys(columns)])) {
+  const fields = union(BASE_FIELDS_IN_DECODE_ORDER, Object.keys(columns));
+  // Copies of one template share a shape, which is faster than adding fields one at a time.
+  const template: FieldValues = Object.fromEntries(fields.map((field) => [field, undefined]));
+  const rows = (columns.id ?? []).map(() => ({ ...template }));
+  for (const field of fields) {
     const values = columns[field] ?? [];
     const baseField = getBaseTimestampField(field);
     rows.forEach((row, index) => {

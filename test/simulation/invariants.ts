@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
 import { decodeTimestamps, ENTITIES, SYNC_KEYS } from '@lotline/core';
-import { countBy, omit, omitBy, pick, pickBy, sortBy } from 'es-toolkit';
+import { countBy, isNil, omit, omitBy, pick, pickBy, sortBy } from 'es-toolkit';
 import { isMarker } from './edits';
 
-const normalizeRows = (rows) =>
-  sortBy(rows, ['id']).map((row) => omitBy(row, (value) => value === null));
+const normalizeRows = (rows) => sortBy(rows, ['id']).map((row) => omitBy(row, isNil));
 
 /** Reads a company's rows through the protocol's plain form, as `{ entity, row }` by id. */
 export async function fetchServerRows(client) {

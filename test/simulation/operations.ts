@@ -4,7 +4,7 @@ import { hasStatus } from '@/services/api/errors';
 import { EDITS } from './edits';
 
 // Edits choose among the first few rows only, which makes conflicts frequent.
-const CONTENDED_ROW_COUNT = 4;
+const CONTENDED_ROW_COUNT = 3;
 
 /** Each operation runs on one device. `pickItem` makes its choices from the generated numbers. */
 const OPERATIONS = {

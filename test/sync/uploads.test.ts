@@ -94,14 +94,33 @@ test('a failed upload can be retried by hand', async ({ app, manager, account })
   await expect.poll(() => listServerFiles(manager)).toHaveLength(1);
 });
 
-test('no signal spends no retry', async ({ app, account }) => {
-  const uploadFile = vi
-    .spyOn(app.files, 'uploadFile')
-    .mockRejectedValue(new Error('Network is unreachable'));
+test('losing the signal during an upload spends no retry', async ({ app, account }) => {
+  const uploadFile = vi.spyOn(app.files, 'uploadFile').mockImplementation(async () => {
+    app.failRequests();
+    throw new Error('Network is unreachable');
+  });
   await addPhoto(app, account.id);
-  await runTimersUntil(app, () => uploadFile.mock.calls.length > 5);
+  await waitUntil(
+    () => uploadFile.mock.calls.length > 0 && !getUploader(app).store.getState().progress,
+  );
   expect(listUploads(app)).toMatchObject([{ failureCount: 0 }]);
 });
+
+test.for([
+  ['renameAttachment', { fileName: 'Renamed.jpg' }],
+  ['deleteAttachment', { deletedAt: expect.any(String) }],
+])(
+  '%s during an upload is applied after it',
+  async ([method, expectedRow], { app, manager, account }) => {
+    const uploadFile = app.files.uploadFile.bind(app.files);
+    vi.spyOn(app.files, 'uploadFile').mockImplementationOnce(async (request) => {
+      await getUploader(app)[method](request.fields.id, 'Renamed.jpg');
+      return uploadFile(request);
+    });
+    await addPhoto(app, account.id);
+    await expect.poll(() => listServerFiles(manager)).toMatchObject([expectedRow]);
+  },
+);
 
 test('a 401 signs out and spends no retry', async ({ app, account }) => {
   vi.spyOn(app.files, 'uploadFile').mockResolvedValue({ ...SERVER_ERROR, status: 401 });
@@ -120,7 +139,7 @@ test('a stalled upload is aborted and spends a retry', async ({ app, account }) 
   await addPhoto(app, account.id);
   await waitUntil(() => uploadFile.mock.calls.length > 0);
   await app.clock.fireTimers();
-  expect(listUploads(app)).toMatchObject([{ failureCount: 1 }]);
+  await expect.poll(() => listUploads(app)).toMatchObject([{ failureCount: 1 }]);
 });
 
 test('a photo for a deleted account fails at once and keeps its file', async ({

@@ -1,9 +1,9 @@
 import { rowSchemas, type UploadFields } from '@lotline/core';
-import { noop } from 'es-toolkit';
+import { attemptAsync, noop } from 'es-toolkit';
 import { z } from 'zod';
 import type { Clock, FileLocation, FileStore, TransferRequest } from '@/services/device/ports';
 import { parseJson } from '@/utils/parseJson';
-import { ConnectionError, TimeoutError } from './errors';
+import { ConnectionError } from './errors';
 import type { HttpClient } from './httpClient';
 
 const STALL_TIMEOUT_MS = 30_000;
@@ -45,10 +45,17 @@ export class AttachmentTransfers {
 
   async downloadFile(id: string, variant: FileVariant, location: FileLocation): Promise<void> {
     // A file download cannot inspect its response, so it would store a captive portal's page.
-    await this.client.requestJson(z.object({}), { url: '/health' });
+    if (!(await this.isServerReachable())) throw new ConnectionError();
     await this.runTransfer(`/attachments/${id}/${variant}`, location, noop, (request) =>
       this.files.downloadFile(request),
     );
+  }
+
+  async isServerReachable(): Promise<boolean> {
+    const [error] = await attemptAsync(() =>
+      this.client.requestJson(z.object({}), { url: '/health' }),
+    );
+    return !error;
   }
 
   abortTransfers(): void {
@@ -80,9 +87,7 @@ export class AttachmentTransfers {
         },
       });
     } catch (cause) {
-      throw abortController.signal.aborted
-        ? new TimeoutError({ cause })
-        : new ConnectionError({ cause });
+      throw new ConnectionError({ cause });
     } finally {
       cancelStallTimer();
       this.runningTransfers.delete(abortController);

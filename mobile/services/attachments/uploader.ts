@@ -1,7 +1,7 @@
 import { isDeleted, isImageType, type AnyRow } from '@lotline/core';
 import { noop } from 'es-toolkit';
 import type { AttachmentTransfers } from '@/services/api/attachments';
-import { ConnectionError, hasStatus, TimeoutError } from '@/services/api/errors';
+import { ConnectionError, hasStatus } from '@/services/api/errors';
 import type { Clock, FileStore, PickedFile } from '@/services/device/ports';
 import type { SyncEngine } from '@/services/sync/engine';
 import { getRetryDelay } from '@/services/sync/schedule';
@@ -140,14 +140,15 @@ export class Uploader {
   }
 
   private async recordFailure(upload: Upload, error: unknown): Promise<void> {
-    const isOffline = error instanceof ConnectionError && !(error instanceof TimeoutError);
+    const { clock, engine, transfers } = this.dependencies;
+    // A transfer that breaks while the server is reachable would otherwise repeat without end.
+    const isOffline = error instanceof ConnectionError && !(await transfers.isServerReachable());
     if (isOffline || hasStatus(error, 401)) return;
 
     const failureCount = upload.failureCount + 1;
     const refusal = hasStatus(error, 400, 404, 413, 415) ? error.message : undefined;
     const hasFailed = refusal !== undefined || failureCount > MAX_RETRY_COUNT;
     await this.queue.updateUpload(upload.id, { failureCount, refusal, hasFailed });
-    const { clock, engine } = this.dependencies;
     if (!hasFailed) clock.startTimer(() => void engine.requestSync(), getRetryDelay(failureCount));
   }
 }

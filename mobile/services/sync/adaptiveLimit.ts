@@ -15,10 +15,6 @@ export class AdaptiveLimit {
     this.value = maximum;
   }
 
-  isReduced(): boolean {
-    return this.value < this.maximum;
-  }
-
   recordFailure(error: unknown, requestSize: number): void {
     if (error instanceof TimeoutError || hasStatus(error, 400, 413)) this.setValue(requestSize / 4);
   }

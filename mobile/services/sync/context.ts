@@ -1,10 +1,4 @@
-import {
-  findLiveRow,
-  MAX_CHANGES_PER_REQUEST,
-  MAX_PAGE_BYTES,
-  MIN_PAGE_BYTES,
-  type Author,
-} from '@lotline/core';
+import { findLiveRow, MAX_CHANGES_PER_REQUEST, MIN_PAGE_BYTES, type Author } from '@lotline/core';
 import { Mutex } from 'es-toolkit';
 import type { SyncBackend } from '@/services/api/sync';
 import type { Clock, DeviceEvents } from '@/services/device/ports';
@@ -16,6 +10,8 @@ import { RowCache } from './storage/rowCache';
 import type { ScopedStorage } from './storage/scopedStorage';
 import { ServerClock } from './storage/serverClock';
 import { createSyncStore, type SyncState } from './store';
+
+const MAX_PULL_WINDOW_BYTES = 2 * 1024 * 1024;
 
 export interface EngineDependencies {
   member: Author;
@@ -29,18 +25,20 @@ export interface EngineDependencies {
 /** The state that the engine's phases share. */
 export function createSyncContext(dependencies: EngineDependencies) {
   const { storage, clock, member } = dependencies;
-  const replica = new Replica(member);
+  const queue = new ChangeQueue(storage);
+  const replica = new Replica(member, queue);
   return {
     ...dependencies,
     replica,
     store: createSyncStore(replica),
-    queue: new ChangeQueue(storage),
+    queue,
     notices: createNoticeList(storage),
     cache: new RowCache(storage),
     serverClock: new ServerClock(storage, clock),
     saveMutex: new Mutex(),
     batchSize: new AdaptiveLimit(1, MAX_CHANGES_PER_REQUEST),
-    pageBytes: new AdaptiveLimit(MIN_PAGE_BYTES, MAX_PAGE_BYTES / 2),
+    /** The total size of the pages that are requested at one time. */
+    pullWindowBytes: new AdaptiveLimit(MIN_PAGE_BYTES, MAX_PULL_WINDOW_BYTES),
   };
 }
 

@@ -20,7 +20,7 @@ export function isEpochChanging({ cache }: SyncContext): boolean {
 
 /** Restarts the first sync after a server restore. The cached rows stay visible until it completes. */
 export async function startEpochChange(
-  { cache, replica, queue }: SyncContext,
+  { cache, replica }: SyncContext,
   epoch: string,
 ): Promise<void> {
   const retiredSegments = [...cache.manifest.retiredSegments, ...cache.manifest.segments];
@@ -28,7 +28,7 @@ export async function startEpochChange(
     {},
     { epoch, cursor: undefined, stageCursors: [], segments: [], retiredSegments },
   );
-  replica.markRowsUnconfirmed(queue.items);
+  replica.markRowsUnconfirmed();
 }
 
 async function compareRetiredRows({ cache, replica }: SyncContext): Promise<RowComparison[]> {
@@ -74,7 +74,7 @@ function selectLostRows(comparisons: RowComparison[]): RowComparison[] {
 /** Moves the rows that the restored server lacks into notices, then discards the previous cache. */
 export async function finishEpochChange(context: SyncContext): Promise<void> {
   if (!isEpochChanging(context)) return;
-  const { cache, notices, replica, queue } = context;
+  const { cache, notices, replica } = context;
   const groupId = `restored/${cache.manifest.epoch}`;
   for (const { entity, row, serverRow } of selectLostRows(await compareRetiredRows(context))) {
     // A tombstone has no content, so the server's row identifies what had been deleted.
@@ -88,6 +88,6 @@ export async function finishEpochChange(context: SyncContext): Promise<void> {
     });
   }
   await cache.commitRows({}, { retiredSegments: [] });
-  replica.removeUnconfirmedRows(queue.items);
+  replica.removeUnconfirmedRows();
   await cache.removeOrphanedSegments();
 }

@@ -12,10 +12,7 @@ const ENTITIES_BY_LOAD_STAGE: [LoadStage, Entity[]][] = [
   ['history', HISTORY_ENTITIES],
 ];
 
-async function loadSegments(
-  { cache, replica, queue }: SyncContext,
-  entities: Entity[],
-): Promise<void> {
+async function loadSegments({ cache, replica }: SyncContext, entities: Entity[]): Promise<void> {
   const { retiredSegments, segments } = cache.manifest;
   for (const segment of [...retiredSegments, ...segments]) {
     if (!entities.includes(segment.entity)) continue;
@@ -27,20 +24,19 @@ async function loadSegments(
     const rows = retiredSegments.includes(segment)
       ? storedRows.map((row) => ({ ...row, syncedAt: NEVER_SYNCED }))
       : storedRows;
-    replica.putConfirmedRows({ [segment.entity]: rows }, queue.items);
+    replica.putConfirmedRows({ [segment.entity]: rows });
   }
 }
 
 /** Reads the stored state into memory. It writes nothing, and rejects if the queue is unreadable. */
 export async function loadStoredState(context: SyncContext): Promise<void> {
-  const { queue, notices, cache, serverClock, replica, store } = context;
+  const { queue, notices, cache, serverClock, store } = context;
   await Promise.all([
     queue.loadItems(),
     notices.loadItems(),
     serverClock.loadSample(),
     cache.loadManifest(),
   ]);
-  replica.putConfirmedRows({}, queue.items);
   store.setState({ lastSyncAt: serverClock.lastSample?.serverTime });
 
   for (const [loadStage, entities] of ENTITIES_BY_LOAD_STAGE) {

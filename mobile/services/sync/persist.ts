@@ -5,14 +5,14 @@ import type { Manifest } from './storage/rowCache';
 
 /** Writes server rows to the cache, then shows them. Writes nothing if nothing is new. */
 export async function persistRows(
-  { cache, replica, queue }: SyncContext,
+  { cache, replica }: SyncContext,
   rows: RowsByEntity,
   update: Partial<Manifest>,
 ): Promise<void> {
   const hasRows = Object.values(rows).some((entityRows) => entityRows.length > 0);
   if (!hasRows && isEqual(cache.manifest, { ...cache.manifest, ...update })) return;
   await cache.commitRows(rows, update);
-  replica.putConfirmedRows(rows, queue.items);
+  replica.putConfirmedRows(rows);
 }
 
 /** Removes the rows that the cache already has in the same or a later version. */

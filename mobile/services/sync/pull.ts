@@ -2,7 +2,7 @@ import { ENTITIES, type Entity, type SyncPage } from '@lotline/core';
 import { difference } from 'es-toolkit';
 import { publishState, type SyncContext } from './context';
 import { finishEpochChange, startEpochChange } from './epochChange';
-import { fetchPages } from './fetchPages';
+import { fetchPages, type PullQuery } from './fetchPages';
 import { HISTORY_ENTITIES } from './load';
 import { omitKnownRows, persistRows } from './persist';
 
@@ -23,32 +23,30 @@ class EpochChangedError extends Error {
 
 async function pullPages(
   context: SyncContext,
-  query: { since?: number; entities?: Entity[] },
-  storePage: (page: SyncPage) => Promise<void>,
+  queries: PullQuery[],
+  storePage: (page: SyncPage, queryIndex: number) => Promise<void>,
 ): Promise<void> {
-  for await (const page of fetchPages(context, query.since, query.entities)) {
-    if (page.epoch !== (context.cache.manifest.epoch ?? page.epoch))
-      throw new EpochChangedError(page.epoch);
+  for await (const { page, queryIndex } of fetchPages(context, queries)) {
+    const { epoch = page.epoch } = context.cache.manifest;
+    if (page.epoch !== epoch) throw new EpochChangedError(page.epoch);
     // Saved before the rows, so that an edit is always timed after every visible row.
     await context.serverClock.saveSample(page.clockSample);
-    await storePage(page);
+    await storePage(page, queryIndex);
     publishState(context, { failure: undefined });
   }
 }
 
 async function pullFirstSync(context: SyncContext): Promise<void> {
   const { cache } = context;
-  for (const [stageIndex, entities] of FIRST_SYNC_STAGES.entries()) {
-    await pullPages(
-      context,
-      { since: cache.manifest.stageCursors[stageIndex], entities },
-      ({ rows, epoch, next }) => {
-        const stageCursors = [...cache.manifest.stageCursors];
-        stageCursors[stageIndex] = next;
-        return persistRows(context, rows, { epoch, stageCursors });
-      },
-    );
-  }
+  const queries = FIRST_SYNC_STAGES.map((entities, index) => ({
+    entities,
+    since: cache.manifest.stageCursors[index],
+  }));
+  await pullPages(context, queries, ({ rows, epoch, next }, stageIndex) => {
+    const stageCursors = [...cache.manifest.stageCursors];
+    stageCursors[stageIndex] = next;
+    return persistRows(context, rows, { epoch, stageCursors });
+  });
   await finishEpochChange(context);
   // Only the earliest stage cursor covers every entity.
   await persistRows(
@@ -62,7 +60,7 @@ async function pullFirstSync(context: SyncContext): Promise<void> {
 export async function pullRows(context: SyncContext): Promise<void> {
   try {
     if (context.cache.manifest.cursor === undefined) await pullFirstSync(context);
-    await pullPages(context, { since: context.cache.manifest.cursor }, ({ rows, next }) =>
+    await pullPages(context, [{ since: context.cache.manifest.cursor }], ({ rows, next }) =>
       persistRows(context, omitKnownRows(context, rows), { cursor: next }),
     );
   } catch (error) {

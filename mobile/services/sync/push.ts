@@ -47,9 +47,8 @@ async function storeAcknowledgements(
   await persistRows(context, omitKnownRows(context, rows), {
     epoch: cache.manifest.epoch ?? epoch,
   });
-  await persistRows(context, replica.deriveSideEffects(rows, queue.items), {});
+  await persistRows(context, replica.deriveSideEffects(rows), {});
   await queue.removeItems(acknowledgements.map(({ change }) => change.id));
-  replica.putConfirmedRows({}, queue.items);
   publishState(context);
 }
 

@@ -43,9 +43,7 @@ export async function recordChange(context: SyncContext, draft: ChangeDraft): Pr
   await waitForLoadStage(context.store, 'records');
   await context.saveMutex.acquire();
   try {
-    const change = buildValidChange(context, draft);
-    await context.queue.putItem(change);
-    context.replica.applyPendingChange(change);
+    await context.queue.putItem(buildValidChange(context, draft));
     publishState(context);
   } finally {
     context.saveMutex.release();

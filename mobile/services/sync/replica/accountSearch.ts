@@ -30,8 +30,11 @@ export class AccountSearch {
 
   /** Returns the same array until `query` or the searched rows change. */
   findAccounts(query: string): readonly Account[] {
-    if (this.lastResult?.query !== query)
-      this.lastResult = { query, accounts: this.scanAccounts(query) };
+    // Read first, because reading replays the queue, which can invalidate `lastResult`.
+    const accounts = this.source.listRows('account');
+    if (this.lastResult?.query !== query) {
+      this.lastResult = { query, accounts: this.scanAccounts(accounts, query) };
+    }
     return this.lastResult.accounts;
   }
 
@@ -42,8 +45,7 @@ export class AccountSearch {
     return searchText;
   }
 
-  private scanAccounts(query: string): readonly Account[] {
-    const accounts = this.source.listRows('account');
+  private scanAccounts(accounts: readonly Account[], query: string): readonly Account[] {
     const [firstTerm, ...otherTerms] = parseSearchTerms(query);
     if (!firstTerm) return accounts;
 

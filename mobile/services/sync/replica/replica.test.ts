@@ -4,8 +4,11 @@ import { Replica } from './replica';
 const buildRow = (id, values) => ({ id, createdAt: 1, updatedAt: 1, syncedAt: 1, ...values });
 
 function createReplica(rows) {
-  const replica = new Replica({ id: 'member', companyId: 'company', role: 'manager' });
-  replica.putConfirmedRows(rows, []);
+  const replica = new Replica(
+    { id: 'member', companyId: 'company', role: 'manager' },
+    { items: [] },
+  );
+  replica.putConfirmedRows(rows);
   return replica;
 }
 
@@ -60,7 +63,7 @@ describe('account search', () => {
   test('a deleted contact no longer matches', () => {
     const replica = createReplica(rows);
     replica.accountSearch.findAccounts('zoe');
-    replica.putConfirmedRows({ contact: [buildRow('contact', { deletedAt: 2, syncedAt: 2 })] }, []);
+    replica.putConfirmedRows({ contact: [buildRow('contact', { deletedAt: 2, syncedAt: 2 })] });
     expect(replica.accountSearch.findAccounts('zoe')).toEqual([]);
   });
 });
@@ -90,7 +93,7 @@ test('a row with an earlier syncedAt does not replace a later one', () => {
 test('a moved task leaves its previous account’s list', () => {
   const replica = createReplica({ task: [buildRow('task', { accountId: 'a' })] });
   replica.listChildren('task', 'a');
-  replica.putConfirmedRows({ task: [buildRow('task', { accountId: 'b', syncedAt: 2 })] }, []);
+  replica.putConfirmedRows({ task: [buildRow('task', { accountId: 'b', syncedAt: 2 })] });
   expect(['a', 'b'].map((accountId) => listIds(replica.listChildren('task', accountId)))).toEqual([
     [],
     ['task'],
@@ -100,6 +103,6 @@ test('a moved task leaves its previous account’s list', () => {
 test('a list keeps its identity when another account’s rows change', () => {
   const replica = createReplica({ task: [buildRow('first', { accountId: 'a' })] });
   const tasks = replica.listChildren('task', 'a');
-  replica.putConfirmedRows({ task: [buildRow('second', { accountId: 'b' })] }, []);
+  replica.putConfirmedRows({ task: [buildRow('second', { accountId: 'b' })] });
   expect(replica.listChildren('task', 'a')).toBe(tasks);
 });

@@ -24,89 +24,106 @@ export class Replica implements RowReader {
   private readonly tables = mapEntities(
     (entity) => new Table(entity, (row) => this.accountSearch.invalidateRow(entity, row)),
   );
+  /** Reads the tables as they are, without replaying the queue. */
+  private readonly tableReader: RowReader = {
+    findRow: (entity, id) => this.tables[entity].rowsById.get(id),
+    listChildren: (entity, parentId) => this.tables[entity].listChildren(parentId),
+  };
+  private replayedChanges: Change[] = [];
 
-  constructor(private readonly author: Author) {}
+  constructor(
+    private readonly author: Author,
+    private readonly queue: { items: readonly Change[] },
+  ) {}
 
   findRow(entity: Entity, id: string): AnyRow | undefined {
-    return this.tables[entity].rowsById.get(id);
+    return this.getReplayedTable(entity).rowsById.get(id);
+  }
+
+  listRows<E extends Entity>(entity: E): readonly Row<E>[] {
+    return this.getReplayedTable(entity).listRows() as readonly Row<E>[];
+  }
+
+  listChildren<E extends Entity>(entity: E, parentId: string): readonly Row<E>[] {
+    return this.getReplayedTable(entity).listChildren(parentId) as readonly Row<E>[];
+  }
+
+  isPending(entity: Entity, id: string): boolean {
+    return this.getReplayedTable(entity).isPending(id);
+  }
+
+  /** Includes tombstones. */
+  countRows(entity: Entity): number {
+    return this.getReplayedTable(entity).rowsById.size;
   }
 
   findConfirmedRow(entity: Entity, id: string): AnyRow | undefined {
     return this.tables[entity].findConfirmedRow(id);
   }
 
-  listRows<E extends Entity>(entity: E): readonly Row<E>[] {
-    return this.tables[entity].listRows() as readonly Row<E>[];
-  }
-
-  listChildren<E extends Entity>(entity: E, parentId: string): readonly Row<E>[] {
-    return this.tables[entity].listChildren(parentId) as readonly Row<E>[];
-  }
-
-  /** Includes tombstones. */
-  countRows(entity: Entity): number {
-    return this.tables[entity].rowsById.size;
-  }
-
-  isPending(entity: Entity, id: string): boolean {
-    return this.tables[entity].isPending(id);
-  }
-
-  applyPendingChange(change: Change): void {
-    for (const { entity, row } of projectChange(this, change, this.author)) {
-      this.tables[entity].writePendingRow(row);
-    }
-  }
-
   /** A row never replaces one with a later `syncedAt`. */
-  putConfirmedRows(rows: RowsByEntity, queue: readonly Change[]): void {
-    this.rebaseQueue(queue, (table, entity) => {
+  putConfirmedRows(rows: RowsByEntity): void {
+    this.rollBackQueue();
+    for (const entity of ENTITIES) {
+      const table = this.tables[entity];
       for (const row of rows[entity] ?? []) {
         const current = table.rowsById.get(row.id);
         if (!current || row.syncedAt >= current.syncedAt) table.writeRow(row.id, row);
       }
-    });
+    }
   }
 
   /**
    * Returns the confirmed rows that the server must have changed along with `acknowledgedRows`,
    * such as a deleted account's children. They keep their `syncedAt`, so the next pull replaces them.
    */
-  deriveSideEffects(acknowledgedRows: RowsByEntity, queue: readonly Change[]): RowsByEntity {
+  deriveSideEffects(acknowledgedRows: RowsByEntity): RowsByEntity {
+    this.rollBackQueue();
     const derivedRows: RowsByEntity = {};
-    this.rebaseQueue(queue, (_table, entity) => {
+    for (const entity of ENTITIES) {
       for (const row of acknowledgedRows[entity] ?? []) {
-        for (const effect of listSideEffects(this, { entity, row }, row.updatedAt)) {
-          if (effect.row.syncedAt < row.syncedAt)
-            (derivedRows[effect.entity] ??= []).push(effect.row);
+        const effects = listSideEffects(this.tableReader, { entity, row }, row.updatedAt);
+        for (const effect of effects.filter((item) => item.row.syncedAt < row.syncedAt)) {
+          (derivedRows[effect.entity] ??= []).push(effect.row);
         }
       }
-    });
+    }
     return derivedRows;
   }
 
   /** After a server restore, keeps every row visible but lets any pulled version replace it. */
-  markRowsUnconfirmed(queue: readonly Change[]): void {
-    this.rebaseQueue(queue, (table) => {
+  markRowsUnconfirmed(): void {
+    this.rollBackQueue();
+    for (const table of Object.values(this.tables)) {
       table.rowsById.forEach((row, id) => table.writeRow(id, { ...row, syncedAt: NEVER_SYNCED }));
-    });
+    }
   }
 
-  removeUnconfirmedRows(queue: readonly Change[]): void {
-    this.rebaseQueue(queue, (table) => {
+  removeUnconfirmedRows(): void {
+    this.rollBackQueue();
+    for (const table of Object.values(this.tables)) {
       table.rowsById.forEach((row, id) => {
         if (row.syncedAt === NEVER_SYNCED) table.writeRow(id, undefined);
       });
-    });
+    }
   }
 
-  /** Rolls back the pending writes, visits each table of confirmed rows, then replays `queue`. */
-  private rebaseQueue(
-    queue: readonly Change[],
-    visitTable: (table: Table, entity: Entity) => void,
-  ): void {
-    for (const entity of ENTITIES) this.tables[entity].rollBackPendingRows();
-    for (const entity of ENTITIES) visitTable(this.tables[entity], entity);
-    for (const change of queue) this.applyPendingChange(change);
+  /** The queue is replayed on the next read, so several updates in a row cost one replay. */
+  private getReplayedTable(entity: Entity): Table {
+    const { items } = this.queue;
+    const hasRemovals = items[this.replayedChanges.length - 1] !== this.replayedChanges.at(-1);
+    if (hasRemovals) this.rollBackQueue();
+    for (const change of items.slice(this.replayedChanges.length)) {
+      for (const write of projectChange(this.tableReader, change, this.author)) {
+        this.tables[write.entity].writePendingRow(write.row);
+      }
+      this.replayedChanges.push(change);
+    }
+    return this.tables[entity];
+  }
+
+  private rollBackQueue(): void {
+    for (const table of Object.values(this.tables)) table.rollBackPendingRows();
+    this.replayedChanges = [];
   }
 }

@@ -51,6 +51,7 @@ export class SortedIndex {
   /** Call with both the old and the new version of a changed row. */
   invalidateRow(row: AnyRow): void {
     const groupKey = this.getGroupKey(row);
+    if (groupKey === undefined) return;
     const group = this.groups.get(groupKey);
     if (group) group.changedIds.push(row.id);
     else this.groups.set(groupKey, { entries: EMPTY_LIST, rows: EMPTY_LIST, changedIds: [row.id] });
