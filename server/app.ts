@@ -9,6 +9,7 @@ import { createAttachmentRouter, type AttachmentDependencies } from './attachmen
 import { createAuthenticator } from './auth/authenticate';
 import { consumeQuota } from './auth/rateLimits';
 import { createAuthRouter, type AuthDependencies } from './auth/routes';
+import { COMPRESSION_OPTIONS } from './http/compression';
 import { createNotFoundError, handleError } from './http/errors';
 import { createRequestLogger, type Logger } from './http/logger';
 import type { Settings } from './settings';
@@ -26,7 +27,7 @@ export function createApp(dependencies: AppDependencies): Express {
   app.set('trust proxy', settings.TRUSTED_PROXY_COUNT);
   app.set('etag', false);
 
-  app.use(createRequestLogger(logger), helmet(), compression());
+  app.use(createRequestLogger(logger), helmet(), compression(COMPRESSION_OPTIONS));
   if (settings.CORS_ORIGINS.length > 0)
     app.use(cors({ origin: settings.CORS_ORIGINS, maxAge: 600 }));
   app.use((_request, response, next) => {

@@ -24,7 +24,7 @@ export function listInterpretations(query: string): Interpretation[] {
   if (!startsWithNumber) return [{ words }];
 
   // A house number has up to three words: "85", "85 C", "12 1/2" or "37-12".
-  return [1, 2, 3]
+  const numberedInterpretations = [1, 2, 3]
     .filter(
       (wordCount) =>
         wordCount <= words.length &&
@@ -34,4 +34,6 @@ export function listInterpretations(query: string): Interpretation[] {
       ...parseHouseNumber(words.slice(0, wordCount).join(' ')),
       words: words.slice(wordCount),
     }));
+  // The number can also start a street's name, as in "10th" or "4 Corners Rd".
+  return [...numberedInterpretations, { words }];
 }

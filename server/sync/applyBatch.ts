@@ -12,6 +12,7 @@ import {
   type FieldValues,
 } from '@lotline/core';
 import { z } from 'zod';
+import { preferIndexScans } from '../db/database';
 import { buildLogEntries, findLogEntries, insertLogEntries, type LogEntry } from './changeLog';
 import type { CompanyWrite } from './companyClock';
 import { upsertRows } from './entityTables';
@@ -66,6 +67,7 @@ function buildResult(
 export async function applyBatch(write: CompanyWrite, inputs: unknown[]) {
   const { transaction, author } = write;
   const items = inputs.map(parseBatchItem);
+  await preferIndexScans(transaction);
   const entriesById = await findLogEntries(
     transaction,
     author.companyId,

@@ -64,8 +64,8 @@ function buildPageEndsQuery(entities: Entity[]): SQL {
 function buildCellExpression(entity: Entity, field: string): SQL {
   const column = getEntityColumn(entity, field);
   const baseField = getBaseTimestampField(field);
-  let value = isTimestampField(field) ? toEpochMilliseconds(column) : sql`${column}`;
-  if (baseField) value = sql`${value} - ${toEpochMilliseconds(getEntityColumn(entity, baseField))}`;
+  const time = baseField ? sql`${column} - ${getEntityColumn(entity, baseField)}` : column;
+  const value = isTimestampField(field) ? toEpochMilliseconds(time) : sql`${column}`;
   if (ROW_HEADER_FIELDS.includes(field)) return value;
   return sql`case when ${entityTables[entity].deletedAt} is null then ${value} end`;
 }
@@ -73,7 +73,7 @@ function buildCellExpression(entity: Entity, field: string): SQL {
 /** Selects the JSON member `"<key>":{<columns>}` of the first page, or null if it has no rows. */
 function buildColumnsQuery(entity: Entity): SQL {
   const columns = listRowFields(entity).map(
-    (field) => sql`${sql.raw(`'${field}'`)}, array_agg(${buildCellExpression(entity, field)})`,
+    (field) => sql`${sql.raw(`'${field}'`)}, json_agg(${buildCellExpression(entity, field)})`,
   );
   return sql`(
     select ${sql.raw(`'"${SYNC_KEYS[entity]}":'`)} || json_build_object(${sql.join(columns, sql`, `)})

@@ -108,7 +108,7 @@ describe('search', () => {
     buildRow(7, 'PEÑA BLVD'),
     buildRow(9, "O'BRIEN LANE"),
     buildRow('85 C', 'VT ROUTE 100'),
-    buildRow(3, '5TH AVE'),
+    buildRow(3, '10TH AVE'),
   ];
 
   test.for([
@@ -123,7 +123,8 @@ describe('search', () => {
     ['9 obrien ln', "9 O'Brien Lane"],
     ['85c route 100', '85 C VT Route 100'],
     ['85 c vt rte 100', '85 C VT Route 100'],
-    ['fifth avenue', '3 5th Ave'],
+    ['tenth avenue', '3 10th Ave'],
+    ['10t', '3 10th Ave'],
     ['12 maple boston', undefined],
     ['12', undefined],
     ["' & | ! :* \\ \0 %", undefined],

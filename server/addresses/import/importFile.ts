@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { memoize, uniq } from 'es-toolkit';
 import { buildBulkInsert } from '../../db/bulkInsert';
-import type { Database } from '../../db/database';
+import { preferIndexScans, runTransaction, type Database } from '../../db/database';
 import { addresses, streets } from '../../db/schema/addresses';
 import { US_STATE_WORDS } from '../abbreviations';
 import { getCanonicalWord, listSynonyms, parseHouseNumber, splitWords, toNameTerm } from '../words';
@@ -55,13 +55,16 @@ async function insertBatch(database: Database, batch: CleanAddress[]): Promise<n
     const { number, lat, lon } = address;
     return { streetId: getStreetRow(address).id, ...parseHouseNumber(number), number, lat, lon };
   });
-  await database.execute(
-    sql`${buildBulkInsert(streets, [...streetRows.values()])} on conflict do nothing`,
-  );
-  const { rowCount } = await database.execute(
-    sql`${buildBulkInsert(addresses, addressRows)} on conflict do nothing`,
-  );
-  return rowCount ?? 0;
+  return runTransaction(database, async (transaction) => {
+    await preferIndexScans(transaction);
+    await transaction.execute(
+      sql`${buildBulkInsert(streets, [...streetRows.values()])} on conflict do nothing`,
+    );
+    const { rowCount } = await transaction.execute(
+      sql`${buildBulkInsert(addresses, addressRows)} on conflict do nothing`,
+    );
+    return rowCount ?? 0;
+  });
 }
 
 /** Holds one batch in memory at a time. Importing the same file again adds nothing. */
