@@ -25,7 +25,7 @@ function findLanAddress(): string {
 }
 
 const PREVIEW_TARGET = {
-  description: `Open the preview at ${BUNDLER_URL}`,
+  description: `Open the preview at ${BUNDLER_URL} (its first load can take a minute)`,
   projectDirectory: new URL('.', import.meta.url),
   expoArguments: ['--localhost'],
   listenHost: '127.0.0.1',

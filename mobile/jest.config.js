@@ -4,7 +4,6 @@ const TRANSFORMED_PACKAGES = [
   '@react-native',
   '@react-navigation',
   '@?expo',
-  '@shopify/flash-list',
   'standard-navigation',
 ];
 

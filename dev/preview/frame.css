@@ -8,3 +8,9 @@ body {
   /* Makes the body the containing block of sheets, which have a fixed position. */
   contain: paint;
 }
+
+/* As on a phone, an inactive screen keeps its layout and scroll position but takes no focus. */
+#root div[aria-hidden='true']:not([dir], [role]) {
+  display: flex !important;
+  visibility: hidden;
+}

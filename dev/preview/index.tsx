@@ -1,15 +1,11 @@
 import { SERVER_URL } from '@/config';
 import { Root } from '@/Root';
 import { registerRootComponent } from 'expo';
-import { enableScreens } from 'react-native-screens';
 import { browserDevice } from './browserDevice';
 import './frame.css';
 
 // `?server=` points one build of the preview at any server.
 const serverUrl = new URLSearchParams(location.search).get('server') ?? SERVER_URL;
-
-// Hides inactive tabs, as a phone does by default.
-enableScreens();
 
 registerRootComponent(function Preview() {
   return <Root device={browserDevice} serverUrl={serverUrl} />;

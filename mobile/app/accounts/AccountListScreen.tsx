@@ -70,7 +70,8 @@ export function AccountListScreen() {
       </Toolbar>
       <VirtualList
         data={accounts}
-        filterKey={filterKey}
+        // A new search or filter starts at the top.
+        key={filterKey}
         renderItem={({ item }) => <AccountCard account={item} />}
         ListEmptyComponent={
           filterKey ? (

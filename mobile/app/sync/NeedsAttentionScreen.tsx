@@ -35,8 +35,7 @@ export function NeedsAttentionScreen() {
     <Screen title="Needs attention">
       <VirtualList
         data={items}
-        // The key stops a recycled card from keeping another item's open confirmation.
-        renderItem={({ item }) => <AttentionCard key={item.id} item={item} />}
+        renderItem={({ item }) => <AttentionCard item={item} />}
         ListEmptyComponent={
           <EmptyState
             icon="checkmark-circle-outline"

@@ -30,7 +30,7 @@ export function PendingChangesScreen() {
           'op' in item ? (
             <PendingChangeCard change={item} now={now} />
           ) : (
-            <PendingUploadCard key={item.id} upload={item} />
+            <PendingUploadCard upload={item} />
           )
         }
         ListEmptyComponent={

@@ -12,9 +12,8 @@ export function TaskList({ tasks, emptyTitle }: { tasks: readonly Task[]; emptyT
   return (
     <VirtualList
       data={buildTaskListItems(tasks, now)}
-      getItemType={(item) => ('taskCount' in item ? 'heading' : 'task')}
       // Anchoring would make the list follow a completed task down to the Done group.
-      maintainVisibleContentPosition={{ disabled: true }}
+      maintainVisibleContentPosition={undefined}
       renderItem={({ item }) => {
         if (!('taskCount' in item)) return <TaskCard task={item} now={now} />;
         const { label, tone } = TASK_GROUP_LABELS[item.id];

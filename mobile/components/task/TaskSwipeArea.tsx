@@ -1,10 +1,13 @@
-import { useRef, type PropsWithChildren } from 'react';
-import { StyleSheet } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { AppText } from '@/components/ui/AppText';
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { Icon } from '@/components/ui/Icon';
-import { VStack } from '@/components/ui/Layout';
-import { colors, radii } from '@/constants/theme';
+import { colors, radii, spacing } from '@/constants/theme';
+
+const ACTIVATION_DISTANCE = 16;
+const SWIPE_DISTANCE = 80;
 
 /** Calls `onSwipe` after a swipe in either direction. */
 export function TaskSwipeArea({
@@ -12,37 +15,42 @@ export function TaskSwipeArea({
   onSwipe,
   children,
 }: PropsWithChildren<{ isDone: boolean; onSwipe: () => void }>) {
-  const swipeableRef = useRef<SwipeableMethods>(null);
+  const offsetX = useSharedValue(0);
+  const cardStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
+  const panGesture = Gesture.Pan()
+    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onUpdate(({ translationX }) => {
+      'worklet';
+      offsetX.set(translationX);
+    })
+    .onEnd(({ translationX }, isSuccessful) => {
+      'worklet';
+      if (isSuccessful && Math.abs(translationX) >= SWIPE_DISTANCE) scheduleOnRN(onSwipe);
+      offsetX.set(withTiming(0));
+    });
 
-  function finishSwipe() {
-    // The list reuses this view for other tasks.
-    swipeableRef.current?.reset();
-    onSwipe();
-  }
-
-  const renderAction = () => (
-    <VStack aria-hidden gap="none" style={styles.action}>
-      <Icon name={isDone ? 'arrow-undo' : 'checkmark'} size={24} color={colors.accent} />
-      <AppText variant="badge" color={colors.accent}>
-        {isDone ? 'Reopen' : 'Complete'}
-      </AppText>
-    </VStack>
-  );
-
+  const icon = <Icon name={isDone ? 'arrow-undo' : 'checkmark'} size={28} color={colors.accent} />;
   return (
-    <Swipeable
-      ref={swipeableRef}
-      renderLeftActions={renderAction}
-      renderRightActions={renderAction}
-      onSwipeableWillOpen={finishSwipe}
-      containerStyle={styles.container}
-    >
-      {children}
-    </Swipeable>
+    <View>
+      <View style={[StyleSheet.absoluteFill, styles.background]}>
+        {icon}
+        {icon}
+      </View>
+      <GestureDetector gesture={panGesture} touchAction="pan-y">
+        <Animated.View style={cardStyle}>{children}</Animated.View>
+      </GestureDetector>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { borderRadius: radii.card, backgroundColor: colors.accentTint },
-  action: { width: 130, alignItems: 'center', justifyContent: 'center' },
+  background: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.xl,
+    borderRadius: radii.card,
+    backgroundColor: colors.accentTint,
+  },
 });
