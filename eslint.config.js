@@ -104,4 +104,11 @@ export default defineConfig(
     // Vitest and Playwright read a fixture's dependencies from its destructured first parameter.
     rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
+  {
+    files: ['bench/**'],
+    // These are installed only by `npm run bench`.
+    rules: {
+      'import/no-unresolved': ['error', { ignore: ['^(@nozbe|@faker-js|rxdb|classic-level)'] }],
+    },
+  },
 );
