@@ -17,6 +17,7 @@ const LAYERS = {
       'auth',
       'contact',
       'jobsite',
+      'record',
       'sync',
       'task',
       'team',

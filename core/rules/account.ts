@@ -21,7 +21,9 @@ function findStageViolation({ type, status }: Partial<AccountStage>): Violation 
   return { field: 'status', message: `A ${type} can’t have the status “${status}”` };
 }
 
-/** Completes a partial stage. A new `type` without a `status` starts at that type's first status. */
+/**
+ * Completes a partial stage. A new `type` without a `status` starts at that type's first status.
+ */
 function resolveStage(
   current: AccountStage | undefined,
   target: Partial<AccountStage>,

@@ -19,7 +19,7 @@ function createCoordinateSchema(maxDegrees: number) {
     .default(null);
 }
 
-export const addressSchema = z.object(
+const addressSchema = z.object(
   {
     line1: createAddressPartSchema('Street'),
     city: createAddressPartSchema('City'),

@@ -114,4 +114,3 @@ export const historyResponseSchema = z.object({
 export type SyncQuery = z.output<typeof syncQuerySchema>;
 export type SyncPage = z.output<typeof syncResponseSchema>;
 export type HistoryQuery = z.output<typeof historyQuerySchema>;
-export type HistoryPage = z.output<typeof historyResponseSchema>;

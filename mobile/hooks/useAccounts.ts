@@ -9,7 +9,9 @@ const SEARCH_WARM_UP_INTERVAL_MS = 30;
 
 export type AccountFilter = Partial<Pick<Account, 'type' | 'status'>>;
 
-/** Builds the search texts in small batches, so that the first keystroke does not build them all. */
+/**
+ * Builds the search texts in small batches, so that the first keystroke does not build them all.
+ */
 export function useSearchWarmUp(): void {
   const { engine } = useServices();
   const isDataComplete = useIsDataComplete('history');

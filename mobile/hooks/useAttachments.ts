@@ -12,7 +12,7 @@ import { useAppNavigation } from './useAppNavigation';
 import { useChildRows } from './useRows';
 import { useSyncState, useUploads } from './useSyncState';
 
-export const PDF_MIME_TYPE = 'application/pdf';
+const PDF_MIME_TYPE = 'application/pdf';
 
 /** Lists pending uploads, then attachments. An account's list includes its jobsites' files. */
 export function useAttachmentList({ accountId, jobsiteId }: UploadTarget) {

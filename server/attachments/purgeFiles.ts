@@ -3,7 +3,9 @@ import type { Database } from '../db/database';
 import { attachments } from '../db/schema/records';
 import type { FileStorage } from './fileStorage';
 
-/** Removes the files of deleted attachments. A row is marked afterwards, so a crash loses no work. */
+/**
+ * Removes the files of deleted attachments. A row is marked afterwards, so a crash loses no work.
+ */
 export async function purgeDeletedFiles(database: Database, storage: FileStorage): Promise<void> {
   const needsPurge = and(isNotNull(attachments.deletedAt), isNull(attachments.purgedAt));
   const rows = await database

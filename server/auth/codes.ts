@@ -80,7 +80,9 @@ async function verifyCode(
   throw createInvalidCodeError();
 }
 
-/** Deletes the matching code and runs `callback` in one transaction. If it throws, the code stays. */
+/**
+ * Deletes the matching code and runs `callback` in one transaction. If it throws, the code stays.
+ */
 export async function redeemCode<T>(
   database: Database,
   submission: CodeSubmission,

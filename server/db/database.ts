@@ -33,8 +33,8 @@ export async function migrateDatabase(database: Database): Promise<void> {
   const client = await database.$client.connect();
   try {
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK_ID]);
-    const migrationsFolder = fileURLToPath(new URL('migrations', import.meta.url));
-    await migrate(drizzle(client), { migrationsFolder });
+    const migrationsDirectory = fileURLToPath(new URL('migrations', import.meta.url));
+    await migrate(drizzle(client), { migrationsFolder: migrationsDirectory });
   } finally {
     // Closing the connection releases the advisory lock.
     client.release(true);

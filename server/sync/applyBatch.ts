@@ -63,7 +63,9 @@ function buildResult(
   return { id, ...outcome, overwrote, row: row && encodeRow(entity, row) };
 }
 
-/** Applies untrusted wire changes in order. A change whose id is in the log is not applied again. */
+/**
+ * Applies untrusted wire changes in order. A change whose id is in the log is not applied again.
+ */
 export async function applyBatch(write: CompanyWrite, inputs: unknown[]) {
   const { transaction, author } = write;
   const items = inputs.map(parseBatchItem);

@@ -43,7 +43,9 @@ function buildRowSizesQuery(entity: Entity): SQL {
     order by synced_at limit ${parameters.scanLimit})`;
 }
 
-/** Splits the changed rows into pages of about `pageBytes`, and selects each page's last `syncedAt`. */
+/**
+ * Splits the changed rows into pages of about `pageBytes`, and selects each page's last `syncedAt`.
+ */
 function buildPageEndsQuery(entities: Entity[]): SQL {
   return sql`
     with row_sizes as (

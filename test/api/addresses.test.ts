@@ -52,7 +52,7 @@ describe('import', () => {
       'a spreadsheet’s CSV',
       '\uFEFFTown addresses;;;;\r\n\r\n Street ;Number;Postcode;Lat;Lon\r\n;;;;\r\nN Maple St;12,0;5743;43,25;-73,5\r\n',
     ],
-  ])('%s gives the tidied address', async ([, content], { server, manager }) => {
+  ])('%s gives the normalized address', async ([, content], { server, manager }) => {
     await importContent(server, content);
     expect(await manager.requestBody('GET', '/geocode?q=12+Maple')).toEqual([MAPLE_ADDRESS]);
   });

@@ -1,6 +1,6 @@
 import { createRequire } from 'node:module';
 import { expect } from '@playwright/test';
-import { range } from 'es-toolkit';
+import { noop, range } from 'es-toolkit';
 import { createEmail, signUp } from '../support/apiClient';
 import { createJpeg, createPdf } from '../support/sampleFiles';
 import { test } from './journeyTest';
@@ -205,6 +205,37 @@ for (const { width, height, name, fontScale } of VARIANTS) {
         await inspectButtonTargets(`Edit ${entity}`);
         await app.tapButton('Back');
       }
+    });
+
+    test('the loading and recovery states', async ({ server, openApp, manager }, testInfo) => {
+      const { id, companyId } = await manager.createRow('account', {
+        name,
+        notes: 'Gate code 4411',
+      });
+      const app = await openApp(undefined, options);
+      const inspectScreen = createInspector(app, fontScale, testInfo);
+      await app.page.route('**/sync?*', noop);
+      await app.signIn(manager.email);
+      await app.expectText(/^Downloading your data/);
+      await inspectScreen('first sync');
+      await app.page.unrouteAll();
+      await app.page.reload();
+      await app.waitForFirstSync();
+
+      await server.queryRows('delete from accounts where id = $1', [id]);
+      await server.queryRows(
+        'update company_clocks set restore_id = gen_random_uuid() where company_id = $1',
+        [companyId],
+      );
+      await app.returnToForeground();
+      await app.tapButton('Review');
+      await app.expectText('Gate code 4411');
+      await inspectScreen('restored server');
+
+      await app.page.addInitScript(() => Reflect.set(IDBObjectStore.prototype, 'get', undefined));
+      await app.page.reload();
+      await app.expectText('Can’t open your saved work');
+      await inspectScreen('load failure');
     });
 
     test('the offline and failure states', async ({ openApp, manager, member }, testInfo) => {

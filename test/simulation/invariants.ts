@@ -36,15 +36,15 @@ export function assertDeviceEqualsServer(device, serverRows) {
   }
 }
 
-function listOwnSaves(ledger, device) {
-  return [...ledger.savesById.values()].filter(
+function listOwnSaves(saveLog, device) {
+  return [...saveLog.savesById.values()].filter(
     (save) => save.device === device && save.user === device.user,
   );
 }
 
 /** Holds at every step, not only after the faults stop. */
-export function assertDeletesStayHidden(ledger, device) {
-  for (const { op, entity, entityId, result } of listOwnSaves(ledger, device)) {
+export function assertDeletesStayHidden(saveLog, device) {
+  for (const { op, entity, entityId, result } of listOwnSaves(saveLog, device)) {
     if (op !== 'delete' || result?.status !== 'ok') continue;
     const row = device.state.replica.findRow(entity, entityId);
     assert.ok(
@@ -55,8 +55,8 @@ export function assertDeletesStayHidden(ledger, device) {
 }
 
 /** Each save reached the server, and whatever did not apply is shown to its author alone. */
-export function assertSavesAreAccountedFor(ledger, device) {
-  const saves = listOwnSaves(ledger, device);
+export function assertSavesAreAccountedFor(saveLog, device) {
+  const saves = listOwnSaves(saveLog, device);
   const { notices } = device.state;
   assert.ok(
     notices.every(({ change }) => saves.some(({ id }) => id === change.id)),
@@ -78,8 +78,10 @@ export function assertSavesAreAccountedFor(ledger, device) {
   }
 }
 
-/** Replays the ledger's applied changes into a model, and compares the server's rows and history. */
-export function assertServerMatchesLedger(saves, serverRows, historyValues) {
+/**
+ * Replays the save log's applied changes into a model, and compares the server's rows and history.
+ */
+export function assertServerMatchesSaveLog(saves, serverRows, historyValues) {
   const expectedRows = new Map();
   const expectedMarkers = [];
   for (const { op, entityId, payload, result, user } of saves) {
@@ -113,7 +115,7 @@ export function assertServerMatchesLedger(saves, serverRows, historyValues) {
     assert.equal(
       Boolean(row.deletedAt),
       isDeleted(expected),
-      'A row’s deleted state differs from the ledger’s',
+      'A row’s deleted state differs from the save log’s',
     );
     if (row.deletedAt) continue;
     assert.deepEqual(

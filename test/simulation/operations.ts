@@ -10,7 +10,7 @@ const CONTENDED_ROW_COUNT = 3;
 const OPERATIONS = {
   saveEdit: {
     weight: 40,
-    async run({ device, pickItem }) {
+    async runOperation({ device, pickItem }) {
       const { replica } = device.state;
       const pickRow = (entity) => pickItem(replica.listRows(entity).slice(0, CONTENDED_ROW_COUNT));
       const draft =
@@ -20,7 +20,7 @@ const OPERATIONS = {
   },
   advanceNetwork: {
     weight: 34,
-    async run({ device, pickItem }) {
+    async runOperation({ device, pickItem }) {
       if (device.inFlightRequests.length === 0) await device.clock.fireTimers();
       for (let stepCount = pickItem([1, 1, 2, 3, 6]); stepCount > 0; stepCount--)
         await device.advanceNetwork();
@@ -28,44 +28,44 @@ const OPERATIONS = {
   },
   failNetwork: {
     weight: 10,
-    run: ({ device, pickItem }) =>
+    runOperation: ({ device, pickItem }) =>
       device.advanceNetwork(pickItem(['lost', 'timeout', 'unavailable'])),
   },
   deliverOldPush: {
     weight: 3,
-    run: ({ device, pickItem }) =>
+    runOperation: ({ device, pickItem }) =>
       pickItem(device.pushHistory)?.().catch((error) => {
         if (!hasStatus(error, 401)) throw error;
       }),
   },
   scheduleCrash: {
     weight: 5,
-    run: ({ device, pickItem }) =>
+    runOperation: ({ device, pickItem }) =>
       (device.disk.crashWriteIndex =
         device.disk.writeCount + pickItem([0, 1, 2, 3, 4, 5, 6, 7, 8, 9])),
   },
   setDiskFull: {
     weight: 2,
-    run: ({ device, pickItem }) =>
+    runOperation: ({ device, pickItem }) =>
       (device.disk.isFull = pickItem([true, false, false, false, false, false])),
   },
   skewClock: {
     weight: 2,
-    run: ({ device, pickItem }) =>
+    runOperation: ({ device, pickItem }) =>
       (device.clock.skewMs = pickItem([0, -5000, 5000, -millisecondsInDay, millisecondsInDay])),
   },
   retryNotice: {
     weight: 2,
-    async run({ device, ledger, pickItem }) {
+    async runOperation({ device, saveLog, pickItem }) {
       const notice = pickItem(device.state.notices.filter(({ kind }) => kind !== 'overwrote'));
       if (!notice) return;
-      ledger.savesById.get(notice.change.id).seenNotice = notice;
+      saveLog.savesById.get(notice.change.id).seenNotice = notice;
       await device.recordSave(notice.change, () => device.engine.retryNotice(notice));
     },
   },
   expireSession: {
     weight: 1,
-    run: ({ device, server }) =>
+    runOperation: ({ device, server }) =>
       server.queryRows(
         `update sessions set last_used_at = '2000-01-01' where token_hash = encode(sha256($1), 'hex')`,
         [device.session.session.token],
@@ -73,7 +73,7 @@ const OPERATIONS = {
   },
   switchUser: {
     weight: 1,
-    run: ({ device, users, pickItem }) => device.switchUser(pickItem(users)),
+    runOperation: ({ device, users, pickItem }) => device.switchUser(pickItem(users)),
   },
 };
 
@@ -89,12 +89,12 @@ export const operationArbitrary = fc.record({
   choices: fc.array(choiceArbitrary, { minLength: 6, maxLength: 6 }),
 });
 
-export async function runOperation(world, { name, choices }) {
+export async function runOperation(simulation, { name, choices }) {
   let choiceIndex = 0;
   const pickItem = (items) => items[choices[choiceIndex++ % choices.length] % items.length];
-  const device = pickItem(world.devices);
-  await OPERATIONS[name].run({ ...world, device, pickItem });
+  const device = pickItem(simulation.devices);
+  await OPERATIONS[name].runOperation({ ...simulation, device, pickItem });
   await device.recoverApp();
-  world.ledger.countEvent('operation');
+  simulation.saveLog.countEvent('operation');
   return device;
 }

@@ -19,9 +19,9 @@ export class SimulatedDevice extends AppHarness {
   pushHistory = [];
   usedUsers = new Set();
 
-  constructor(serverUrl, ledger) {
+  constructor(serverUrl, saveLog) {
     super(serverUrl);
-    this.ledger = ledger;
+    this.saveLog = saveLog;
   }
 
   createId() {
@@ -31,13 +31,13 @@ export class SimulatedDevice extends AppHarness {
 
   createClient({ onUnauthorized, ...options }) {
     const client = createHttpClient(options);
-    const { user, ledger } = this;
+    const { user, saveLog } = this;
     const requestJson = (schema, config) =>
       new Promise((resolve, reject) => {
         const sendRequest = () => client.requestJson(schema, { ...config, signal: undefined });
         const isPush = config.url === '/changes';
         const reachServer = isPush
-          ? () => ledger.recordPush(user, config.data.changes, sendRequest)
+          ? () => saveLog.recordPush(user, config.data.changes, sendRequest)
           : sendRequest;
         if (isPush) this.pushHistory.push(reachServer);
         this.inFlightRequests.push({ reachServer, resolve, reject, onUnauthorized });
@@ -50,7 +50,7 @@ export class SimulatedDevice extends AppHarness {
     const [request] = this.inFlightRequests;
     if (!request) return;
     if (fault) {
-      this.ledger.countEvent(`${fault} ${request.response ? 'response' : 'request'}`);
+      this.saveLog.countEvent(`${fault} ${request.response ? 'response' : 'request'}`);
       this.inFlightRequests.shift().reject(FAULTS[fault]());
     } else if (!request.response) {
       request.response = await attemptAsync(request.reachServer);
@@ -85,22 +85,22 @@ export class SimulatedDevice extends AppHarness {
   async recoverApp() {
     await yieldToEventLoop();
     while (this.storage.hasCrashed || !this.engine) {
-      this.ledger.countEvent(this.storage.hasCrashed ? 'crash' : 'forced sign-in');
+      this.saveLog.countEvent(this.storage.hasCrashed ? 'crash' : 'forced sign-in');
       await (this.storage.hasCrashed ? this.startApp() : this.switchUser(this.user));
     }
   }
 
-  /** Runs `save`, and enters `draft` in the ledger only if it resolves. */
+  /** Runs `save`, and enters `draft` in the save log only if it resolves. */
   async recordSave(draft, save) {
     this.lastChangeId = undefined;
     const recordedSave = save().then(
       // Retrying a create that an interrupted retry already queued makes no new change.
       () =>
         this.lastChangeId &&
-        this.ledger.recordSave({ ...draft, id: this.lastChangeId, user: this.user, device: this }),
+        this.saveLog.recordSave({ ...draft, id: this.lastChangeId, user: this.user, device: this }),
       (error) => {
         if (!(error instanceof ValidationError || error instanceof StorageError)) throw error;
-        this.ledger.countEvent('refused save');
+        this.saveLog.countEvent('refused save');
       },
     );
     await Promise.race([recordedSave, this.storage.crashPromise]);

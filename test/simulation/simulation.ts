@@ -5,11 +5,11 @@ import {
   assertDeviceEqualsServer,
   assertRulesHold,
   assertSavesAreAccountedFor,
-  assertServerMatchesLedger,
+  assertServerMatchesSaveLog,
   fetchServerRows,
 } from './invariants';
-import { Ledger } from './ledger';
 import { operationArbitrary, runOperation } from './operations';
+import { SaveLog } from './saveLog';
 import { SimulatedDevice } from './simulatedDevice';
 
 const OPERATIONS_PER_SEED = 1000;
@@ -23,7 +23,7 @@ const scenarioArbitrary = fc.record({
 });
 
 /** Three members of one company and the manager of another share the devices. */
-async function createWorld(server, deviceCount, eventCounts) {
+async function createSimulation(server, deviceCount, eventCounts) {
   const [manager, otherManager] = await Promise.all([createManager(server), createManager(server)]);
   const users = [
     manager,
@@ -31,16 +31,16 @@ async function createWorld(server, deviceCount, eventCounts) {
     await addMember(server, manager),
     otherManager,
   ];
-  const ledger = new Ledger(eventCounts);
+  const saveLog = new SaveLog(eventCounts);
   const devices = Array.from(
     { length: deviceCount },
-    () => new SimulatedDevice(server.url, ledger),
+    () => new SimulatedDevice(server.url, saveLog),
   );
   for (const [index, device] of devices.entries()) {
     await device.startApp();
     await device.switchUser(users[index % users.length]);
   }
-  return { server, users, ledger, devices, managers: [manager, otherManager] };
+  return { server, users, saveLog, devices, managers: [manager, otherManager] };
 }
 
 /** Uses only the engine's own timers: no save and no manual sync. */
@@ -70,18 +70,18 @@ async function verifyCurrentSessions({ devices }) {
   }
 }
 
-async function verifyEveryQueue({ devices, ledger }) {
+async function verifyEveryQueue({ devices, saveLog }) {
   for (const device of devices) {
     for (const user of device.usedUsers) {
       await device.switchUser(user);
       await runUntilIdle(device);
       assertDeviceEqualsServer(device, await fetchServerRows(user));
-      assertSavesAreAccountedFor(ledger, device);
+      assertSavesAreAccountedFor(saveLog, device);
     }
   }
 }
 
-async function verifyCompanies({ server, managers, ledger }) {
+async function verifyCompanies({ server, managers, saveLog }) {
   for (const manager of managers) {
     const { companyId } = manager.member;
     const serverRows = await fetchServerRows(manager);
@@ -90,8 +90,8 @@ async function verifyCompanies({ server, managers, ledger }) {
       'select value from change_log, json_each_text(new_values) where company_id = $1',
       [companyId],
     );
-    const saves = ledger.deliveredSaves.filter(({ user }) => user.member.companyId === companyId);
-    assertServerMatchesLedger(
+    const saves = saveLog.deliveredSaves.filter(({ user }) => user.member.companyId === companyId);
+    assertServerMatchesSaveLog(
       saves,
       serverRows,
       history.map(({ value }) => value),
@@ -103,12 +103,12 @@ async function verifyCompanies({ server, managers, ledger }) {
 /** Throws if an invariant fails. Adds what happened to `eventCounts`. */
 export async function simulateSeed(server, seed, eventCounts) {
   const property = fc.asyncProperty(scenarioArbitrary, async ({ deviceCount, operations }) => {
-    const world = await createWorld(server, deviceCount, eventCounts);
+    const simulation = await createSimulation(server, deviceCount, eventCounts);
     for (const operation of operations)
-      assertDeletesStayHidden(world.ledger, await runOperation(world, operation));
-    await verifyCurrentSessions(world);
-    await verifyEveryQueue(world);
-    await verifyCompanies(world);
+      assertDeletesStayHidden(simulation.saveLog, await runOperation(simulation, operation));
+    await verifyCurrentSessions(simulation);
+    await verifyEveryQueue(simulation);
+    await verifyCompanies(simulation);
   });
   const { failed, errorInstance } = await fc.check(property, {
     seed,

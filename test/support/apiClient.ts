@@ -10,7 +10,10 @@ export function getTimeMinutesAgo(minutes) {
   return new Date(Date.now() - minutes * 60_000).toISOString();
 }
 
-/** Without `overrides.createdAt` the change is timed in the future, so the server's cap makes it the latest. */
+/**
+ * Without `overrides.createdAt` the change is timed in the future, so the server's cap makes it the
+ * latest.
+ */
 export function buildChange(op, entity, entityId, payload = {}, overrides = {}) {
   return {
     id: randomUUID(),

@@ -19,7 +19,9 @@ const toPublicRow = (entity, row) => decodeTimestamps(encodeRow(entity, row));
 
 /** One company's backend in memory. It applies changes with the same rules as the server. */
 export class MemoryBackend {
-  /** The delay and failure switches. Each is awaited with `{ method, ...arguments }`, and may throw. */
+  /**
+   * The delay and failure switches. Each is awaited with `{ method, ...arguments }`, and may throw.
+   */
   beforeRequest = noop;
   beforeResponse = noop;
   /** The conflict switch: this member makes a later edit of every text that a device updates. */

@@ -114,7 +114,9 @@ export function createMemorySecrets() {
   };
 }
 
-/** Files by URI. The URIs contain `containerId`, which changes when iOS moves the app's directory. */
+/**
+ * Files by URI. The URIs contain `containerId`, which changes when iOS moves the app's directory.
+ */
 export class MemoryFiles {
   containerId = 'first';
   bytesByUri = new Map();

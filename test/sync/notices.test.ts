@@ -71,7 +71,10 @@ test('an offline edit of a deleted account keeps its text, and the account stays
 });
 
 describe('a rejected change', () => {
-  /** Queues a good change, a task for a member who is then deactivated, its comment, and a good change. */
+  /**
+   * Queues a good change, a task for a member who is then deactivated, its comment, and a good
+   * change.
+   */
   async function rejectTask({ device, backend, teammate }) {
     device.failRequests();
     await device.createRow('account', { name: 'Before' });

@@ -3,7 +3,7 @@ import { useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AccountCard } from '@/components/account/AccountCard';
 import { AccountFilterSheet } from '@/components/account/AccountFilterSheet';
-import { SyncedEmptyState } from '@/components/sync/SyncedEmptyState';
+import { SyncedEmptyState } from '@/components/record/SyncedEmptyState';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { FloatingAddButton } from '@/components/ui/FloatingAddButton';

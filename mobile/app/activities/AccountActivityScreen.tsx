@@ -1,5 +1,5 @@
 import { TimelineEntry } from '@/components/activity/ActivityEntry';
-import { MissingRecordScreen } from '@/components/sync/RecordActions';
+import { MissingRecordScreen } from '@/components/record/MissingRecordScreen';
 import { FloatingAddButton } from '@/components/ui/FloatingAddButton';
 import { Screen } from '@/components/ui/Screen';
 import { VirtualList } from '@/components/ui/VirtualList';

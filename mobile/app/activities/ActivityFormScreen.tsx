@@ -1,5 +1,6 @@
 import { ACTIVITY_KINDS } from '@lotline/core';
-import { DeleteRecordButton } from '@/components/sync/RecordActions';
+import { useFormState } from 'react-hook-form';
+import { DeleteRecordButton } from '@/components/record/DeleteRecordButton';
 import { ChoiceField } from '@/components/ui/form/ChoiceField';
 import { DateTimeField } from '@/components/ui/form/DateTimeField';
 import { FormScreen } from '@/components/ui/form/FormScreen';
@@ -21,6 +22,7 @@ export function ActivityFormScreen({ route }: ScreenProps<'ActivityForm'>) {
     body: '',
   });
   const { control } = form;
+  const { isDirty } = useFormState({ control });
   const account = useRow('account', String(initialValues.accountId));
   const contacts = useChildRows('contact', account?.id);
   const jobsites = useChildRows('jobsite', account?.id);
@@ -30,7 +32,8 @@ export function ActivityFormScreen({ route }: ScreenProps<'ActivityForm'>) {
       subtitle={account?.name}
       form={form}
       actions={
-        originalRow && (
+        originalRow &&
+        !isDirty && (
           <DeleteRecordButton
             entity="activity"
             id={originalRow.id}

@@ -1,5 +1,5 @@
 import { ActivityCard } from '@/components/activity/ActivityEntry';
-import { SyncedEmptyState } from '@/components/sync/SyncedEmptyState';
+import { SyncedEmptyState } from '@/components/record/SyncedEmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { useCurrentTime } from '@/hooks/useCurrentTime';

@@ -1,6 +1,6 @@
 import { getRowTitle, NEVER_SYNCED } from '@lotline/core';
+import { MissingRecordScreen } from '@/components/record/MissingRecordScreen';
 import { HistoryEntryCard } from '@/components/sync/HistoryEntryCard';
-import { MissingRecordScreen } from '@/components/sync/RecordActions';
 import { Button } from '@/components/ui/Button';
 import { EmptyState, LoadingIndicator } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';

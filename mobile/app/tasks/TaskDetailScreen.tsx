@@ -1,16 +1,11 @@
-import {
-  DeleteRecordButton,
-  EditHistoryButton,
-  MissingRecordScreen,
-} from '@/components/sync/RecordActions';
-import { RecordTitle } from '@/components/sync/RecordLink';
+import { MissingRecordScreen } from '@/components/record/MissingRecordScreen';
+import { RecordScreen } from '@/components/record/RecordScreen';
+import { RecordTitle } from '@/components/record/RecordTitle';
 import { CommentSection } from '@/components/task/CommentSection';
 import { TaskBadges } from '@/components/task/TaskCard';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { IconButton } from '@/components/ui/IconButton';
 import { MenuRow } from '@/components/ui/MenuRow';
-import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { IconLine, LabeledText } from '@/components/ui/TextLines';
 import { colors } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
@@ -31,64 +26,50 @@ export function TaskDetailScreen({ navigation, route }: ScreenProps<'TaskDetail'
   if (!task) return <MissingRecordScreen entity="task" />;
   const isDone = task.status === 'done';
   return (
-    <Screen
+    <RecordScreen
+      entity="task"
+      id={id}
       title="Task details"
-      actions={
-        <>
-          <IconButton
-            icon="create-outline"
-            label="Edit task"
-            onPress={() => navigation.navigate('TaskForm', { id })}
-          />
-          <DeleteRecordButton
-            entity="task"
-            id={id}
-            consequence="Its comments are deleted too, for everyone."
-          />
-        </>
-      }
+      deleteConsequence="Its comments are deleted too, for everyone."
     >
-      <ScrollContent>
-        <Card>
-          <RecordTitle entity="task" row={task} />
-          <TaskBadges task={task} now={now} />
-          <IconLine icon="person-outline" text={`Assigned to ${assigneeName}`} />
-          <IconLine icon="add-circle-outline" text={`Created by ${creatorName}`} />
-          {task.completedAt != null && (
-            <IconLine
-              icon="checkmark-circle"
-              color={colors.accent}
-              text={`Completed: ${formatDateTime(task.completedAt, now)}`}
-            />
-          )}
-          <LabeledText label="Description" text={task.description} />
-          <Button
-            variant="outline"
-            icon={isDone ? 'arrow-undo-outline' : 'checkmark'}
-            label={isDone ? 'Reopen task' : 'Mark as done'}
-            onPress={() => toggleTask(task)}
-          />
-        </Card>
-        {account && (
-          <MenuRow
-            icon="people-outline"
-            title={account.name}
-            subtitle="Account"
-            onPress={() => navigation.push('AccountDetail', { id: account.id })}
+      <Card>
+        <RecordTitle entity="task" row={task} />
+        <TaskBadges task={task} now={now} />
+        <IconLine icon="person-outline" text={`Assigned to ${assigneeName}`} />
+        <IconLine icon="add-circle-outline" text={`Created by ${creatorName}`} />
+        {task.completedAt != null && (
+          <IconLine
+            icon="checkmark-circle"
+            color={colors.accent}
+            text={`Completed: ${formatDateTime(task.completedAt, now)}`}
           />
         )}
-        {jobsite && (
-          <MenuRow
-            icon="location-outline"
-            tone="sky"
-            title={jobsite.label}
-            subtitle="Jobsite"
-            onPress={() => navigation.push('JobsiteDetail', { id: jobsite.id })}
-          />
-        )}
-        <CommentSection taskId={id} now={now} />
-        <EditHistoryButton entity="task" id={id} />
-      </ScrollContent>
-    </Screen>
+        <LabeledText label="Description" text={task.description} />
+        <Button
+          variant="outline"
+          icon={isDone ? 'arrow-undo-outline' : 'checkmark'}
+          label={isDone ? 'Reopen task' : 'Mark as done'}
+          onPress={() => toggleTask(task)}
+        />
+      </Card>
+      {account && (
+        <MenuRow
+          icon="people-outline"
+          title={account.name}
+          subtitle="Account"
+          onPress={() => navigation.push('AccountDetail', { id: account.id })}
+        />
+      )}
+      {jobsite && (
+        <MenuRow
+          icon="location-outline"
+          tone="sky"
+          title={jobsite.label}
+          subtitle="Jobsite"
+          onPress={() => navigation.push('JobsiteDetail', { id: jobsite.id })}
+        />
+      )}
+      <CommentSection taskId={id} now={now} />
+    </RecordScreen>
   );
 }

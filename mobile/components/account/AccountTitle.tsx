@@ -1,5 +1,5 @@
 import type { Account } from '@lotline/core';
-import { RecordTitle } from '@/components/sync/RecordLink';
+import { RecordTitle } from '@/components/record/RecordTitle';
 import { Badge } from '@/components/ui/Badge';
 import { HStack, VStack } from '@/components/ui/Layout';
 import { ACCOUNT_STATUS_LABELS } from '@/constants/labels';

@@ -1,6 +1,6 @@
 import { canEditActivity, getRowTitle, type Activity } from '@lotline/core';
 import { StyleSheet, View } from 'react-native';
-import { PendingMark } from '@/components/sync/PendingMark';
+import { PendingMark } from '@/components/record/PendingMark';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { InlineErrorButton } from '@/components/ui/ConfirmSheet';
+import { InlineErrorButton } from '@/components/ui/InlineErrorButton';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { ErrorText } from '@/components/ui/TextLines';

@@ -1,7 +1,7 @@
 import { isImageType, type Attachment } from '@lotline/core';
 import { Image } from 'expo-image';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { PendingMark } from '@/components/sync/PendingMark';
+import { PendingMark } from '@/components/record/PendingMark';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';

@@ -1,4 +1,4 @@
-import { RecordLink } from '@/components/sync/RecordLink';
+import { RecordLink } from '@/components/record/RecordLink';
 import { ExpandableList } from '@/components/ui/ExpandableList';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { useAppNavigation } from '@/hooks/useAppNavigation';

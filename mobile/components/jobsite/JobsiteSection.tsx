@@ -1,5 +1,5 @@
 import { formatAddress, type Jobsite } from '@lotline/core';
-import { RecordLink } from '@/components/sync/RecordLink';
+import { RecordLink } from '@/components/record/RecordLink';
 import { ExpandableList } from '@/components/ui/ExpandableList';
 import { IconButton } from '@/components/ui/IconButton';
 import { SectionCard } from '@/components/ui/SectionCard';

@@ -2,6 +2,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ExpandableList } from '@/components/ui/ExpandableList';
 import { HStack } from '@/components/ui/Layout';
+import { FORM_ROUTES, hasForm } from '@/constants/routes';
 import { useServices } from '@/context/AppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { NOTICE_TITLES, useCanSave } from '@/hooks/useNotices';
@@ -10,16 +11,6 @@ import type { NoticeOfKind } from '@/services/sync/storage/notices';
 import { joinDetails } from '@/utils/format';
 import { CopyValuesButton, DiscardButton, NoticeCard } from './NoticeCard';
 import { describeOperation, ValueList } from './ValueList';
-
-const FORM_ROUTES = {
-  account: 'AccountForm',
-  contact: 'ContactForm',
-  jobsite: 'JobsiteForm',
-  activity: 'ActivityForm',
-  task: 'TaskForm',
-  taskComment: undefined,
-  attachment: undefined,
-} as const;
 
 interface RejectionCardProps {
   notice: NoticeOfKind<'rejected'>;
@@ -40,7 +31,8 @@ export function RejectionCard({ notice, dependents }: RejectionCardProps) {
   const canCreate = change.entity === 'task' || !change.payload.accountId || account !== undefined;
   const isCorrectable =
     change.op === 'create' ? canCreate : change.op === 'update' && row !== undefined;
-  const formRoute = isCorrectable ? FORM_ROUTES[change.entity] : undefined;
+  const formRoute =
+    isCorrectable && hasForm(change.entity) ? FORM_ROUTES[change.entity] : undefined;
 
   return (
     <NoticeCard

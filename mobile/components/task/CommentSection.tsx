@@ -1,7 +1,7 @@
 import type { TaskComment } from '@lotline/core';
 import { useEffect } from 'react';
 import { useFormState } from 'react-hook-form';
-import { PendingMark } from '@/components/sync/PendingMark';
+import { PendingMark } from '@/components/record/PendingMark';
 import { AppText } from '@/components/ui/AppText';
 import { ExpandableList } from '@/components/ui/ExpandableList';
 import { LeaveGuard } from '@/components/ui/form/LeaveGuard';

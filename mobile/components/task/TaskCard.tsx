@@ -1,6 +1,6 @@
 import { getTaskGroup, type Task } from '@lotline/core';
 import { StyleSheet } from 'react-native';
-import { PendingMark } from '@/components/sync/PendingMark';
+import { PendingMark } from '@/components/record/PendingMark';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';

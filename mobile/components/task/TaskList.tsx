@@ -1,5 +1,5 @@
 import type { Task } from '@lotline/core';
-import { SyncedEmptyState } from '@/components/sync/SyncedEmptyState';
+import { SyncedEmptyState } from '@/components/record/SyncedEmptyState';
 import { SectionHeading } from '@/components/ui/SectionCard';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { TASK_GROUP_LABELS } from '@/constants/labels';

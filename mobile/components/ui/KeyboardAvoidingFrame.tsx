@@ -1,7 +1,9 @@
 import type { PropsWithChildren } from 'react';
 import { KeyboardAvoidingView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-/** Fills the window and shrinks above the keyboard. Edge-to-edge Android does not resize by itself. */
+/**
+ * Fills the window and shrinks above the keyboard. Edge-to-edge Android does not resize by itself.
+ */
 export function KeyboardAvoidingFrame({
   style,
   children,

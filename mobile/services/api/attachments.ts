@@ -10,7 +10,9 @@ const STALL_TIMEOUT_MS = 30_000;
 
 export type FileVariant = 'file' | 'thumbnail';
 
-/** Moves attachment bytes between the server and the device's files, outside the JavaScript heap. */
+/**
+ * Moves attachment bytes between the server and the device's files, outside the JavaScript heap.
+ */
 export class AttachmentTransfers {
   private readonly runningTransfers = new Set<AbortController>();
 

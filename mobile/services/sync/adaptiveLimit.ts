@@ -4,7 +4,9 @@ import { hasStatus, TimeoutError } from '@/services/api/errors';
 // A request twice as large as one this fast still completes within the 10 s timeout.
 const FAST_RESPONSE_MS = 2500;
 
-/** A request size that shrinks when a request may have been too large, and recovers on a fast link. */
+/**
+ * A request size that shrinks when a request may have been too large, and recovers on a fast link.
+ */
 export class AdaptiveLimit {
   value: number;
 

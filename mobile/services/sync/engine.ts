@@ -19,7 +19,8 @@ import { waitForLoadStage, type SyncStore } from './store';
 
 async function runSyncCycle(context: SyncContext): Promise<void> {
   await waitForLoadStage(context.store, 'history');
-  // After a server restore the pull comes first, so that it compares the rows as they were restored.
+  // After a server restore the pull comes first, so that it compares the rows as they were
+  // restored.
   if (isEpochChanging(context)) await pullRows(context);
   try {
     await pushChanges(context);
@@ -52,7 +53,9 @@ export class SyncEngine {
     void this.requestSync();
   }
 
-  /** Resolves when the change is in storage. Rejects with a `ValidationError` or a `StorageError`. */
+  /**
+   * Resolves when the change is in storage. Rejects with a `ValidationError` or a `StorageError`.
+   */
   async saveChange(draft: ChangeDraft): Promise<void> {
     await recordChange(this.context, draft);
     this.scheduler.handleSave();

@@ -18,7 +18,9 @@ export function isEpochChanging({ cache }: SyncContext): boolean {
   return cache.manifest.retiredSegments.length > 0;
 }
 
-/** Restarts the first sync after a server restore. The cached rows stay visible until it completes. */
+/**
+ * Restarts the first sync after a server restore. The cached rows stay visible until it completes.
+ */
 export async function startEpochChange(
   { cache, replica }: SyncContext,
   epoch: string,
@@ -57,8 +59,9 @@ function hasSameContent({ entity, row, serverRow }: RowComparison): boolean {
 }
 
 /**
- * A server row with a later `syncedAt` can still have lost data, if it was edited after the restore.
- * It is known to be complete only if the backup is at least as recent as this device's copy.
+ * A server row with a later `syncedAt` can still have lost data, if it was edited after the
+ * restore. It is known to be complete only if the backup is at least as recent as this device's
+ * copy.
  */
 function selectLostRows(comparisons: RowComparison[]): RowComparison[] {
   const unchangedRows = comparisons.filter(

@@ -28,7 +28,9 @@ async function loadSegments({ cache, replica }: SyncContext, entities: Entity[])
   }
 }
 
-/** Reads the stored state into memory. It writes nothing, and rejects if the queue is unreadable. */
+/**
+ * Reads the stored state into memory. It writes nothing, and rejects if the queue is unreadable.
+ */
 export async function loadStoredState(context: SyncContext): Promise<void> {
   const { queue, notices, cache, serverClock, store } = context;
   await Promise.all([

@@ -9,7 +9,9 @@ const POLL_INTERVAL_MS = 15_000;
 const INITIAL_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
-/** Exponential backoff. The jitter spreads out the devices that lost the server at the same time. */
+/**
+ * Exponential backoff. The jitter spreads out the devices that lost the server at the same time.
+ */
 export function getRetryDelay(failureCount: number): number {
   const delayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
   return random(delayMs / 2, delayMs);

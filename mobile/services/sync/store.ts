@@ -6,7 +6,7 @@ import type { Notice } from './storage/notices';
 import { StorageError } from './storage/scopedStorage';
 
 /** The cache loads in this order, so that the account list does not wait for the rest. */
-export const LOAD_STAGES = ['none', 'accounts', 'records', 'history'] as const;
+const LOAD_STAGES = ['none', 'accounts', 'records', 'history'] as const;
 export type LoadStage = (typeof LOAD_STAGES)[number];
 
 export interface SyncState {

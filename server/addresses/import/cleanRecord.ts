@@ -64,7 +64,7 @@ function parseCoordinate(text = '', maxDegrees: number): number | undefined {
   return text !== '' && Math.abs(degrees) <= maxDegrees ? degrees : undefined;
 }
 
-/** Returns the tidied address, or the reason to skip the record. */
+/** Returns the normalized address, or the reason to skip the record. */
 export function cleanRecord(record: SourceRecord, defaults: ImportDefaults): CleanAddress | string {
   if (!record) return 'unreadable row';
   const cells = mapValues(

@@ -8,7 +8,9 @@ import { attempt, difference, mapKeys, mapValues, minBy, noop, zipObject } from 
 import { fileTypeFromFile } from 'file-type';
 import { z } from 'zod';
 
-/** A row's cells by lower-case OpenAddresses column name. Undefined for a row that cannot be read. */
+/**
+ * A row's cells by lower-case OpenAddresses column name. Undefined for a row that cannot be read.
+ */
 export type SourceRecord = Partial<Record<string, string>> | undefined;
 
 const REQUIRED_COLUMNS = ['lon', 'lat', 'number', 'street'];

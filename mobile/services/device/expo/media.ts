@@ -64,7 +64,8 @@ export const media: Media = {
     const context = ImageManipulator.manipulate(uri);
     const nativeObjects: { release(): void }[] = [context];
     try {
-      // Loading applies the EXIF rotation, so these dimensions are upright. The picker's may not be.
+      // Loading applies the EXIF rotation, so these dimensions are upright. The picker's may not
+      // be.
       const original = await context.renderAsync();
       nativeObjects.push(original);
       if (Math.max(original.width, original.height) > maxEdgePixels) {

@@ -75,7 +75,8 @@ export class Replica implements RowReader {
 
   /**
    * Returns the confirmed rows that the server must have changed along with `acknowledgedRows`,
-   * such as a deleted account's children. They keep their `syncedAt`, so the next pull replaces them.
+   * such as a deleted account's children. They keep their `syncedAt`, so the next pull replaces
+   * them.
    */
   deriveSideEffects(acknowledgedRows: RowsByEntity): RowsByEntity {
     this.rollBackQueue();

@@ -49,7 +49,9 @@ export class Table {
     this.undoLog.clear();
   }
 
-  /** Removes the row if `row` is undefined. Roll back pending rows before writing a confirmed one. */
+  /**
+   * Removes the row if `row` is undefined. Roll back pending rows before writing a confirmed one.
+   */
   writeRow(id: string, row: AnyRow | undefined): void {
     const previous = this.rowsById.get(id);
     if (previous) this.invalidateRow(previous);

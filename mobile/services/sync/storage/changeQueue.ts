@@ -21,7 +21,9 @@ export const storedChangeSchema = z.object({
 
 /** The changes that the server has not answered, oldest first. */
 export class ChangeQueue extends DurableList<Change> {
-  /** Failed sends by change id. They have a key of their own, so a queued change is never rewritten. */
+  /**
+   * Failed sends by change id. They have a key of their own, so a queued change is never rewritten.
+   */
   attemptCounts: Record<string, number> = {};
 
   constructor(storage: ScopedStorage) {

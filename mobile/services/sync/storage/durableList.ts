@@ -11,7 +11,9 @@ export interface UnreadableItem {
   text: string;
 }
 
-/** An ordered list with one storage key for each item, so that adding an item is one small write. */
+/**
+ * An ordered list with one storage key for each item, so that adding an item is one small write.
+ */
 export class DurableList<Item extends { id: string }> {
   /** Replaced, never mutated. */
   items: readonly Item[] = [];

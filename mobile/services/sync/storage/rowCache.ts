@@ -101,7 +101,9 @@ export class RowCache {
     return this.storage.removeKeys(segments.map(getSegmentKey));
   }
 
-  /** Removes the segments that the manifest does not list, such as those of an interrupted commit. */
+  /**
+   * Removes the segments that the manifest does not list, such as those of an interrupted commit.
+   */
   async removeOrphanedSegments(): Promise<void> {
     const storedKeys = await this.storage.listKeys(SEGMENT_KEY_PREFIX);
     const { segments, retiredSegments } = this.manifest;

@@ -4,7 +4,7 @@ import { pick } from 'es-toolkit';
 const getOutcome = (result) => pick(result, ['status', 'lost', 'message', 'overwrote']);
 
 /** The record of what people saved and what the server answered. No engine writes to it. */
-export class Ledger {
+export class SaveLog {
   savesById = new Map();
   /** The saves that reached the server, in the order in which they first did. */
   deliveredSaves = [];
