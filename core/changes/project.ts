@@ -72,11 +72,16 @@ function hasDeletedParent(reader: RowReader, { entity, row }: EntityRow): boolea
 /** Predicts the rows that `change` writes if it wins. Returns none if it can no longer apply. */
 export function projectChange(reader: RowReader, change: Change, author: Author): EntityRow[] {
   const previous = reader.findRow(change.entity, change.entityId);
-  const isApplicable = change.op === 'create' ? !previous : previous && !isDeleted(previous);
-  if (!isApplicable) return [];
+  const isApplicable = {
+    create: !previous,
+    update: previous && !isDeleted(previous),
+    // A delete applies to a tombstone too, because its children may not be hidden yet.
+    delete: previous !== undefined,
+  };
+  if (!isApplicable[change.op]) return [];
 
   const row = buildChangedRow(previous, change, createRuleContext(reader, change, author));
   const target = { entity: change.entity, row };
-  if (hasDeletedParent(reader, target)) return [];
+  if (change.op !== 'delete' && hasDeletedParent(reader, target)) return [];
   return [...listSideEffects(reader, target, change.createdAt), target];
 }

@@ -63,7 +63,8 @@ export function assertSavesAreAccountedFor(saveLog, device) {
     'A device shows another member’s notice',
   );
 
-  for (const { id, payload, result, seenNotice } of saves) {
+  for (const { id, payload, result, seenNotice, isInterrupted } of saves) {
+    if (isInterrupted && !result) continue;
     assert.ok(result, 'A saved change never reached the server');
     if (result.status === 'ok') continue;
     const notice =

@@ -18,13 +18,13 @@ export class SaveLog {
   }
 
   recordSave(save) {
-    this.countEvent('saved change');
+    this.countEvent(save.isInterrupted ? 'interrupted save' : 'saved change');
     this.savesById.set(save.id, save);
   }
 
   async recordPush(user, changes, sendRequest) {
     for (const { id } of changes) {
-      assert.ok(this.savesById.has(id), 'A device sent a change whose save had not succeeded');
+      assert.ok(this.savesById.has(id), 'A device sent a change whose save was refused');
       assert.ok(
         this.savesById.get(id).user === user,
         'A change was sent in another member’s session',

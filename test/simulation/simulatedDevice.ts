@@ -90,19 +90,25 @@ export class SimulatedDevice extends AppHarness {
     }
   }
 
-  /** Runs `save`, and enters `draft` in the save log only if it resolves. */
+  /** Runs `save`, and enters `draft` in the save log unless the engine refuses it. */
   async recordSave(draft, save) {
     this.lastChangeId = undefined;
-    const recordedSave = save().then(
-      // Retrying a create that an interrupted retry already queued makes no new change.
-      () =>
-        this.lastChangeId &&
-        this.saveLog.recordSave({ ...draft, id: this.lastChangeId, user: this.user, device: this }),
-      (error) => {
-        if (!(error instanceof ValidationError || error instanceof StorageError)) throw error;
-        this.saveLog.countEvent('refused save');
-      },
-    );
-    await Promise.race([recordedSave, this.storage.crashPromise]);
+    const [error] = await attemptAsync(() => Promise.race([save(), this.storage.crashPromise]));
+    if (error instanceof ValidationError || error instanceof StorageError) {
+      this.saveLog.countEvent('refused save');
+      return;
+    }
+    if (error) throw error;
+    // Retrying a create that an interrupted retry already queued makes no new change.
+    if (!this.lastChangeId) return;
+    // A save that a crash interrupts never returns, so it may or may not have been stored.
+    const isInterrupted = this.storage.hasCrashed;
+    this.saveLog.recordSave({
+      ...draft,
+      id: this.lastChangeId,
+      user: this.user,
+      device: this,
+      isInterrupted,
+    });
   }
 }

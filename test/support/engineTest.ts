@@ -39,6 +39,13 @@ export class EngineHarness {
     return this.engine.requestSync();
   }
 
+  /** Starts a sync, and crashes instead of its storage write number `writeIndex`. */
+  async crashDuringSync(writeIndex) {
+    this.disk.crashWriteIndex = this.disk.writeCount + writeIndex;
+    await Promise.race([this.engine.requestSync(), this.storage.crashPromise]);
+    this.disk.crashWriteIndex = Infinity;
+  }
+
   async createRow(entity, payload) {
     const entityId = randomUUID();
     await this.engine.saveChange({ op: 'create', entity, entityId, payload });

@@ -104,6 +104,35 @@ test('a deleted account’s tasks stay hidden between the push and the next pull
   });
 });
 
+test('a task that a teammate moved out of a deleted account keeps its comments', async ({
+  device,
+  backend,
+  teammate,
+  accountId,
+}) => {
+  const taskId = await device.createRow('task', { accountId, title: 'Quote' });
+  await device.createRow('taskComment', { taskId, body: 'By Friday' });
+  await device.engine.requestSync();
+  backend.writeRow(teammate, 'update', 'task', taskId, { accountId: null });
+  await device.deleteRow('account', accountId);
+  await device.engine.requestSync();
+  expect(device.listRows('taskComment')).toMatchObject([{ body: 'By Friday' }]);
+});
+
+test.for(range(6))(
+  'a deleted account’s tasks stay hidden after a crash at write %i of the push',
+  async (writeIndex, { device, accountId }) => {
+    await device.createRow('task', { accountId, title: 'Quote' });
+    await device.engine.requestSync();
+    await device.events.emitNetworkChange(false);
+    await device.deleteRow('account', accountId);
+    await device.crashDuringSync(writeIndex);
+    device.failRequests();
+    await device.startEngine();
+    expect(device.listRows('task')).toEqual([]);
+  },
+);
+
 test('an account has one primary contact between the push and the next pull', async ({
   device,
   accountId,

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { expect } from 'vitest';
 import { test } from '../support/engineTest';
 
@@ -69,13 +70,11 @@ test('the cached rows stay readable if the signal drops during the new pull', as
   expect(device.listRows('account')).toHaveLength(2);
 });
 
-test.for(Array.from({ length: 18 }, (_, index) => index))(
+test.for(range(18))(
   'a crash at write %i of the recovery loses nothing',
   async (writeIndex, { device }) => {
     await restoreEarlierBackup(device, () => device.createRow('account', { name: 'Lost' }));
-    device.disk.crashWriteIndex = device.disk.writeCount + writeIndex;
-    await Promise.race([device.engine.requestSync(), device.storage.crashPromise]);
-    device.disk.crashWriteIndex = Infinity;
+    await device.crashDuringSync(writeIndex);
     await device.startEngine();
     expect(listLostValues(device)).toMatchObject([{ name: 'Lost' }]);
     device.expectRowsToEqualServer('account');

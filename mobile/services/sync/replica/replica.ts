@@ -1,5 +1,7 @@
 import {
   ENTITIES,
+  getParentId,
+  isDeleted,
   listSideEffects,
   mapEntities,
   NEVER_SYNCED,
@@ -84,7 +86,11 @@ export class Replica implements RowReader {
     for (const entity of ENTITIES) {
       for (const row of acknowledgedRows[entity] ?? []) {
         const effects = listSideEffects(this.tableReader, { entity, row }, row.updatedAt);
-        for (const effect of effects.filter((item) => item.row.syncedAt < row.syncedAt)) {
+        for (const effect of effects) {
+          // A teammate may have moved a task out of a deleted account. The server then leaves its
+          // comments unchanged, and no pull would bring them back.
+          const isGrandchild = isDeleted(row) && getParentId(effect.entity, effect.row) !== row.id;
+          if (isGrandchild || effect.row.syncedAt > row.syncedAt) continue;
           (derivedRows[effect.entity] ??= []).push(effect.row);
         }
       }
