@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { buildLead } from '../support/apiClient';
 import { test } from '../support/apiTest';
@@ -40,6 +41,44 @@ test('text with quotes, escapes and emoji is stored unchanged', async ({ manager
   const notes = `Robert'); drop table accounts; -- "\\u0000" $1 \u2028 🌳\n`;
   const { id } = await manager.createRow('account', { name: 'Lead', notes });
   expect((await manager.fetchRow(id)).notes).toBe(notes);
+});
+
+test.for([
+  ['a denormal lot size', 'jobsite', { label: 'Lot', areaSqm: Number.MIN_VALUE }, 'ok'],
+  [
+    'a due date with an offset',
+    'task',
+    { title: 'Quote', dueAt: '2027-01-08T09:00:00.123456+23:59' },
+    'ok',
+  ],
+  [
+    'a due date after 9999',
+    'task',
+    { title: 'Quote', dueAt: '9999-12-31T23:59:59.999-12:00' },
+    'rejected',
+  ],
+  [
+    'an email of 4 MB',
+    'contact',
+    { firstName: 'Jo', email: `jo@${'a.'.repeat(2_000_000)}!` },
+    'rejected',
+  ],
+])(
+  '%s gets a result, not a server error',
+  async ([, entity, payload, expectedStatus], { manager, account }) => {
+    const result = await manager.pushChange('create', entity, randomUUID(), {
+      ...payload,
+      accountId: account.id,
+    });
+    expect(result.status).toBe(expectedStatus);
+  },
+);
+
+test('ids in upper case name the same rows', async ({ manager, account }) => {
+  const result = await manager.pushChange('update', 'account', account.id.toUpperCase(), {
+    notes: 'Gate',
+  });
+  expect(result.row).toMatchObject({ id: account.id, notes: 'Gate' });
 });
 
 test('501 changes get 413', async ({ manager }) => {
