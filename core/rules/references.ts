@@ -1,3 +1,4 @@
+import { isSameValue } from '../changes/fieldVersions';
 import type { Violation } from '../changes/types';
 import { isDeleted, REFERENCE_FIELDS, REFERENCED_ENTITIES, type ReferenceField } from '../entities';
 import type { AnyRow } from '../schemas/rows';
@@ -37,8 +38,7 @@ export function findReferenceViolation(
   previous: AnyRow | undefined,
   context: ReferenceContext,
 ): Violation | undefined {
-  const hasChanged = (field: ReferenceField) =>
-    (row[field] ?? null) !== (previous?.[field] ?? null);
+  const hasChanged = (field: ReferenceField) => !isSameValue(row[field], previous?.[field]);
   const field = REFERENCE_FIELDS.find(
     (field) =>
       row[field] != null &&

@@ -15,3 +15,6 @@ export const uploadFieldsSchema = z.object({
 });
 
 export type UploadFields = z.output<typeof uploadFieldsSchema>;
+
+/** The last path segment of an attachment's download. */
+export type FileVariant = 'file' | 'thumbnail';

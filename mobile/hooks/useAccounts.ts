@@ -14,7 +14,7 @@ export type AccountFilter = Partial<Pick<Account, 'type' | 'status'>>;
  */
 export function useSearchWarmUp(): void {
   const { engine } = useServices();
-  const isDataComplete = useIsDataComplete('history');
+  const isDataComplete = useIsDataComplete();
   useEffect(() => {
     if (!isDataComplete) return undefined;
     const { replica } = engine.store.getState();

@@ -1,8 +1,7 @@
-import { isImageType } from '@lotline/core';
+import { isImageType, type FileVariant } from '@lotline/core';
 import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { useDevice, useServices } from '@/context/AppContext';
-import type { FileVariant } from '@/services/api/attachments';
 import type { FileDescriptor } from '@/services/attachments/fileLocations';
 import { prepareFile } from '@/services/attachments/prepareFile';
 import type { UploadTarget } from '@/services/attachments/uploadQueue';

@@ -1,6 +1,7 @@
 import { findChangeViolation, type FieldValues } from '@lotline/core';
 import { groupBy } from 'es-toolkit';
 import { useEffect } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { useDevice, useServices } from '@/context/AppContext';
 import type { ChangeDraft } from '@/services/sync/record';
 import type { Notice } from '@/services/sync/storage/notices';
@@ -19,7 +20,8 @@ export const NOTICE_TITLES: Record<Notice['kind'], string> = {
 /** Everything listed under Needs attention: notice groups, failed uploads and unreadable items. */
 export function useAttentionItems() {
   const allNotices = useSyncState((state) => state.notices);
-  const unreadableItems = useSyncState((state) => state.unreadableItems);
+  // The store builds this list again on every save and page.
+  const unreadableItems = useSyncState(useShallow((state) => state.unreadableItems));
   const failedUploads = useUploads().filter((upload) => upload.hasFailed);
   const noticeGroups = Object.entries(groupBy(allNotices, (notice) => notice.groupId))
     .map(([id, notices]) => ({ id, notices }))

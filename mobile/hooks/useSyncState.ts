@@ -1,15 +1,15 @@
 import { useStore } from 'zustand';
 import { useServices } from '@/context/AppContext';
-import { hasLoaded, type LoadStage, type SyncState } from '@/services/sync/store';
+import { hasLoaded, type SyncState } from '@/services/sync/store';
 
 /** `selector` must return a primitive or a reference that the state already holds. */
 export function useSyncState<T>(selector: (state: SyncState) => T): T {
   return useStore(useServices().engine.store, selector);
 }
 
-/** Whether an empty list of `stage`'s rows means that the company has none. */
-export function useIsDataComplete(stage: LoadStage): boolean {
-  return useSyncState((state) => state.isFirstSyncComplete && hasLoaded(state, stage));
+/** Whether an empty list means that the company has no such rows. */
+export function useIsDataComplete(): boolean {
+  return useSyncState((state) => state.isFirstSyncComplete && hasLoaded(state, 'history'));
 }
 
 export function useUploads() {

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { access, constants, mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
+import type { FileVariant } from '@lotline/core';
 import { millisecondsInDay } from 'date-fns/constants';
-
-export type FileVariant = 'file' | 'thumbnail';
 
 async function flushToDisk(targetPath: string): Promise<void> {
   const handle = await open(targetPath, 'r+');

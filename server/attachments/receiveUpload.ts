@@ -8,6 +8,7 @@ import {
   isImageType,
   MAX_FILE_BYTES,
   uploadFieldsSchema,
+  type FileVariant,
   type UploadFields,
 } from '@lotline/core';
 import { attemptAsync } from 'es-toolkit';
@@ -16,7 +17,7 @@ import { fileTypeFromFile } from 'file-type';
 import multer from 'multer';
 import sharp from 'sharp';
 import { HttpError, parseInput } from '../http/errors';
-import type { FileStorage, FileVariant } from './fileStorage';
+import type { FileStorage } from './fileStorage';
 
 const THUMBNAIL_EDGE_PIXELS = 400;
 const MAX_IMAGE_PIXEL_COUNT = 110_000_000;

@@ -1,8 +1,9 @@
 import { activateRequestSchema } from '@lotline/core';
 import { AuthLayout } from '@/components/auth/AuthLayout';
 import { CodeField, ResendCodeButton } from '@/components/auth/CodeField';
+import { NewPasswordField } from '@/components/auth/NewPasswordField';
 import { SubmitButton } from '@/components/ui/form/SubmitButton';
-import { EmailField, PasswordField, TextField } from '@/components/ui/form/TextField';
+import { EmailField, TextField } from '@/components/ui/form/TextField';
 import { useAuth } from '@/hooks/useAuth';
 import { useRequestForm } from '@/hooks/useSubmitForm';
 import type { ScreenProps } from '@/types/navigation';
@@ -35,12 +36,10 @@ export function ActivateScreen({ navigation, route }: ScreenProps<'Activate'>) {
         autoComplete="name"
         autoCapitalize="words"
       />
-      <PasswordField
+      <NewPasswordField
         control={form.control}
         name="password"
         label="Choose a password"
-        placeholder="8 characters or more"
-        autoComplete="new-password"
         onSubmitEditing={form.submitForm}
       />
       <SubmitButton form={form} label={isInvite ? 'Join team' : 'Create account'} />

@@ -1,8 +1,8 @@
 import { resetRequestSchema } from '@lotline/core';
 import { AuthLayout } from '@/components/auth/AuthLayout';
 import { CodeField, ResendCodeButton } from '@/components/auth/CodeField';
+import { NewPasswordField } from '@/components/auth/NewPasswordField';
 import { SubmitButton } from '@/components/ui/form/SubmitButton';
-import { PasswordField } from '@/components/ui/form/TextField';
 import { useAuth } from '@/hooks/useAuth';
 import { useRequestForm } from '@/hooks/useSubmitForm';
 import type { ScreenProps } from '@/types/navigation';
@@ -28,12 +28,10 @@ export function ResetPasswordScreen({ navigation, route }: ScreenProps<'ResetPas
       onBack={() => navigation.goBack()}
     >
       <CodeField control={form.control} name="code" />
-      <PasswordField
+      <NewPasswordField
         control={form.control}
         name="password"
         label="New password"
-        placeholder="8 characters or more"
-        autoComplete="new-password"
         onSubmitEditing={form.submitForm}
       />
       <SubmitButton form={form} label="Set password and sign in" />

@@ -10,7 +10,7 @@ export function ActivitySection({ accountId }: { accountId: string }) {
   const navigation = useAppNavigation();
   const now = useCurrentTime();
   const activities = useChildRows('activity', accountId);
-  const isHistoryComplete = useIsDataComplete('history');
+  const isHistoryComplete = useIsDataComplete();
   const addActivity = () => navigation.navigate('ActivityForm', { defaults: { accountId } });
   return (
     <SectionCard

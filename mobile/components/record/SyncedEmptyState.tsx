@@ -3,7 +3,7 @@ import { useIsDataComplete, useSyncState } from '@/hooks/useSyncState';
 
 /** Claims that a list is empty only after all of the company's data has arrived. */
 export function SyncedEmptyState(props: EmptyStateProps) {
-  const isDataComplete = useIsDataComplete('history');
+  const isDataComplete = useIsDataComplete();
   const isFirstSyncBlocked = useSyncState(
     (state) => Boolean(state.failure) && !state.isFirstSyncComplete,
   );

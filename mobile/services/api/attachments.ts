@@ -1,4 +1,4 @@
-import { rowSchemas, type UploadFields } from '@lotline/core';
+import { rowSchemas, type FileVariant, type UploadFields } from '@lotline/core';
 import { attemptAsync, noop } from 'es-toolkit';
 import { z } from 'zod';
 import type { Clock, FileLocation, FileStore, TransferRequest } from '@/services/device/ports';
@@ -7,8 +7,6 @@ import { ConnectionError } from './errors';
 import type { HttpClient } from './httpClient';
 
 const STALL_TIMEOUT_MS = 30_000;
-
-export type FileVariant = 'file' | 'thumbnail';
 
 /**
  * Moves attachment bytes between the server and the device's files, outside the JavaScript heap.

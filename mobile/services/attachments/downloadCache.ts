@@ -1,4 +1,5 @@
-import type { AttachmentTransfers, FileVariant } from '@/services/api/attachments';
+import type { FileVariant } from '@lotline/core';
+import type { AttachmentTransfers } from '@/services/api/attachments';
 import type { FileStore } from '@/services/device/ports';
 import type { StorageScope } from '@/services/sync/storage/scopedStorage';
 import {
