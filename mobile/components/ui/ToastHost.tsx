@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { colors, floatingShadow, radii, sizes, spacing } from '@/constants/theme';
@@ -45,12 +45,17 @@ const toastConfig: ToastConfig = { success: renderToast, info: renderToast, erro
 
 export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
-  const bottomOffset =
-    bottom + sizes.tabBarMargin + sizes.tabBar + sizes.floatingButton + spacing.xl;
-  return <Toast config={toastConfig} position="bottom" bottomOffset={bottomOffset} />;
+  const controlsHeight = bottom + sizes.tabBarMargin + sizes.tabBar + sizes.floatingButton;
+  return (
+    // A toast slides up from below. Unclipped, it would take taps meant for the tab bar or Save.
+    <View style={[StyleSheet.absoluteFill, styles.host, { bottom: controlsHeight }]}>
+      <Toast config={toastConfig} position="bottom" bottomOffset={spacing.xl} />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
+  host: { overflow: 'hidden', pointerEvents: 'box-none' },
   toast: {
     maxWidth: '92%',
     paddingHorizontal: spacing.lg,
