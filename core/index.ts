@@ -24,4 +24,6 @@ export * from './schemas/rows';
 export * from './wire/columns';
 export * from './wire/encoding';
 export * from './wire/files';
+export * from './wire/packedIds';
+export * from './wire/pull';
 export * from './wire/sync';

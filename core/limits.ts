@@ -8,4 +8,3 @@ export const MAX_FILE_BYTES = 25 * MEGABYTE;
 export const MIN_PAGE_BYTES = 2 * 1024;
 export const DEFAULT_PAGE_BYTES = 256 * 1024;
 export const MAX_PAGE_BYTES = MEGABYTE;
-export const MAX_LOOKAHEAD_PAGES = 32;

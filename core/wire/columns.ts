@@ -1,9 +1,12 @@
-import { union } from 'es-toolkit';
-import type { AnyRow, FieldValues } from '../schemas/rows';
+import { mapValues, memoize, range } from 'es-toolkit';
+import { z } from 'zod';
+import type { AnyRow, Entity, FieldValues } from '../schemas/rows';
 import { isTimestampField } from './encoding';
+import { splitPackedIds, unpackId } from './packedIds';
 
-/** The rows of one entity as one array for each field. */
-export type Columns = Record<string, unknown[]>;
+/** One field's values for every row. A column of ids is one string of packed ids. */
+type Column = unknown[] | string;
+type CellReader = (rowIndex: number) => unknown;
 
 /**
  * In the columnar format `syncedAt` is epoch milliseconds, and every other timestamp is the
@@ -16,20 +19,68 @@ export function getBaseTimestampField(field: string): string | undefined {
   return field === 'createdAt' ? 'updatedAt' : 'createdAt';
 }
 
-const BASE_FIELDS_IN_DECODE_ORDER = ['syncedAt', 'updatedAt', 'createdAt'];
+/** Rows of one entity in the columnar format. Nothing is decoded until it is read. */
+export class ColumnBatch {
+  readonly length: number;
+  private readonly cellReaders: Record<string, CellReader>;
+  /** Its copies share a shape, which is faster than adding fields one at a time. */
+  private readonly emptyRow: FieldValues;
 
-export function decodeColumns(columns: Columns): AnyRow[] {
-  const fields = union(BASE_FIELDS_IN_DECODE_ORDER, Object.keys(columns));
-  // Copies of one template share a shape, which is faster than adding fields one at a time.
-  const template: FieldValues = Object.fromEntries(fields.map((field) => [field, undefined]));
-  const rows = (columns.id ?? []).map(() => ({ ...template }));
-  for (const field of fields) {
-    const values = columns[field] ?? [];
-    const baseField = getBaseTimestampField(field);
-    rows.forEach((row, index) => {
-      const value = values[index];
-      if (value != null) row[field] = baseField ? Number(row[baseField]) + Number(value) : value;
-    });
+  constructor(private readonly columns: Record<string, Column>) {
+    this.length = columns.syncedAt?.length ?? 0;
+    this.cellReaders = mapValues(columns, (_column, field) => this.createCellReader(field));
+    this.emptyRow = mapValues(columns, () => undefined);
   }
-  return rows as AnyRow[];
+
+  listPackedIds(field: string): (string | undefined)[] {
+    const column = this.columns[field];
+    return typeof column === 'string' ? splitPackedIds(column) : [];
+  }
+
+  /** Returns undefined for a null. */
+  readCell(rowIndex: number, field: string): unknown {
+    return this.cellReaders[field]?.(rowIndex);
+  }
+
+  decodeRow(rowIndex: number): AnyRow {
+    const row = { ...this.emptyRow };
+    for (const field in row) row[field] = this.readCell(rowIndex, field);
+    return row as AnyRow;
+  }
+
+  private createCellReader(field: string): CellReader {
+    const column = this.columns[field] ?? [];
+    if (typeof column === 'string') return this.createIdReader(field);
+    const baseField = getBaseTimestampField(field);
+    if (!baseField) return (rowIndex) => column[rowIndex] ?? undefined;
+    const readBaseTime = this.createCellReader(baseField);
+    return (rowIndex) => {
+      const difference = column[rowIndex];
+      return difference == null ? undefined : Number(readBaseTime(rowIndex)) + Number(difference);
+    };
+  }
+
+  private createIdReader(field: string): CellReader {
+    // References repeat, and rows that share one string take less memory.
+    const getId = field === 'id' ? unpackId : memoize(unpackId);
+    let packedIds: (string | undefined)[] | undefined;
+    return (rowIndex) => {
+      const packedId = (packedIds ??= this.listPackedIds(field))[rowIndex];
+      return packedId && getId(packedId);
+    };
+  }
 }
+
+export type RowBatch = AnyRow[] | ColumnBatch;
+export type BatchesByEntity = Partial<Record<Entity, RowBatch>>;
+
+export function decodeRows(batch: RowBatch = []): AnyRow[] {
+  return Array.isArray(batch) ? batch : range(batch.length).map((index) => batch.decodeRow(index));
+}
+
+// `z.array` would copy every cell.
+const columnSchema = z.custom<Column>((value) => typeof value === 'string' || Array.isArray(value));
+
+export const columnBatchSchema = z
+  .record(z.string(), columnSchema)
+  .transform((columns) => new ColumnBatch(columns));

@@ -1,10 +1,8 @@
 import { z } from 'zod';
 import { OPERATIONS } from '../changes/types';
-import { ENTITIES, SYNC_KEYS } from '../entities';
-import { DEFAULT_PAGE_BYTES, MAX_LOOKAHEAD_PAGES, MAX_PAGE_BYTES, MIN_PAGE_BYTES } from '../limits';
+import { ENTITIES } from '../entities';
 import { idSchema, timestampSchema } from '../schemas/primitives';
-import { rowHeaderSchema, type RowsByEntity } from '../schemas/rows';
-import { decodeColumns } from './columns';
+import { rowHeaderSchema } from '../schemas/rows';
 import { decodeTimestamps } from './encoding';
 
 /** The error code with which `POST /changes` refuses an `epoch` that is not the server's. */
@@ -14,60 +12,8 @@ export const DEACTIVATED_CODE = 'deactivated';
 
 export const errorResponseSchema = z.object({ message: z.string(), code: z.string() });
 
-export const syncQuerySchema = z.object({
-  since: timestampSchema.optional().describe('The `next` of the previous page.'),
-  entities: z
-    .string()
-    .transform((text) => text.split(','))
-    .pipe(z.array(z.enum(ENTITIES)))
-    .optional()
-    .describe('Comma-separated entity names. `next` then covers only those entities.'),
-  format: z.enum(['rows', 'columns']).default('rows'),
-  pageBytes: z.coerce
-    .number()
-    .int()
-    .min(MIN_PAGE_BYTES)
-    .max(MAX_PAGE_BYTES)
-    .default(DEFAULT_PAGE_BYTES)
-    .describe('The approximate uncompressed size of the values in a page.'),
-  lookahead: z.coerce
-    .number()
-    .int()
-    .min(0)
-    .max(MAX_LOOKAHEAD_PAGES)
-    .default(0)
-    .describe('How many cursors after `next` to list in `upcoming`.'),
-});
-
 const valuesSchema = z.record(z.string(), z.unknown()).transform(decodeTimestamps);
-const anyRowSchema = rowHeaderSchema.loose().transform(decodeTimestamps);
-// `z.array` would copy every cell of the page.
-const columnSchema = z.custom<unknown[]>(Array.isArray);
-
-export const syncEnvelopeSchema = z.object({
-  next: timestampSchema,
-  hasMore: z.boolean(),
-  upcoming: z.array(timestampSchema).optional(),
-  serverTime: timestampSchema,
-  epoch: z.string(),
-});
-
-/** Accepts both formats, because a server may ignore `format=columns`. */
-export const syncResponseSchema = syncEnvelopeSchema
-  .extend({
-    rows: z.record(z.string(), z.array(anyRowSchema)),
-    columns: z
-      .record(z.string(), z.record(z.string(), columnSchema).transform(decodeColumns))
-      .optional(),
-  })
-  .transform(({ rows: plainRows, columns, ...envelope }) => {
-    const rows: RowsByEntity = {};
-    for (const entity of ENTITIES) {
-      const entityRows = columns?.[SYNC_KEYS[entity]] ?? plainRows[SYNC_KEYS[entity]];
-      if (entityRows) rows[entity] = entityRows;
-    }
-    return { ...envelope, rows };
-  });
+export const anyRowSchema = rowHeaderSchema.loose().transform(decodeTimestamps);
 
 export const changesRequestSchema = z.object({
   // Each change is parsed separately, so that an invalid one does not fail the request.
@@ -111,6 +57,4 @@ export const historyResponseSchema = z.object({
   next: z.string().optional(),
 });
 
-export type SyncQuery = z.output<typeof syncQuerySchema>;
-export type SyncPage = z.output<typeof syncResponseSchema>;
 export type HistoryQuery = z.output<typeof historyQuerySchema>;

@@ -21,7 +21,6 @@ const syncResponseSchema = core.syncEnvelopeSchema.extend({
       ]),
     ),
   ),
-  columns: z.record(z.string(), z.record(z.string(), z.array(z.unknown()))).optional(),
 });
 
 const changeSchemas = Object.entries(core.fieldSchemas).map(

@@ -21,6 +21,11 @@ export function useRows<E extends Entity>(entity: E): readonly Row<E>[] {
   return useSyncState(({ replica }) => replica.listRows(entity));
 }
 
+/** For a list too long to decode whole. Each item then reads its own row with `useRow`. */
+export function useListEntries(entity: Entity): readonly { id: string }[] {
+  return useSyncState(({ replica }) => replica.listEntries(entity));
+}
+
 export function useChildRows<E extends Entity>(
   entity: E,
   parentId: string | null | undefined,

@@ -1,101 +1,86 @@
-import {
-  ENTITIES,
-  getBaseTimestampField,
-  isTimestampField,
-  listRowFields,
-  ROW_HEADER_FIELDS,
-  SYNC_KEYS,
-  type Entity,
-} from '@lotline/core';
+import { ENTITIES, listRowFields, type Entity } from '@lotline/core';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
-import { fromEpochMilliseconds, toEpochMilliseconds } from '../db/schema/columns';
 import { companyClocks } from '../db/schema/companies';
+import { buildColumnsJson } from './columnsJson';
 import { clockSelection } from './companyClock';
 import { entityTables, getEntityColumn } from './entityTables';
+import type { PageOrder } from './pageOrder';
 
 /** The estimated size of a row's ids, timestamps and separators. */
-export const FIXED_ROW_BYTES = 150;
+const FIXED_ROW_BYTES = sql`180`;
 
 const parameters = {
   companyId: sql.placeholder('companyId'),
-  since: sql.placeholder('since'),
+  /** The first and the last position that the page may include. */
+  from: sql`${sql.placeholder('from')}::text`,
+  to: sql`${sql.placeholder('to')}::text`,
   pageBytes: sql.placeholder('pageBytes'),
-  scanLimit: sql.placeholder('scanLimit'),
 };
 
-function buildChangedRowsClause(entity: Entity): SQL {
+/**
+ * The limit is the most rows that a page can hold. As a subquery it is hidden from the planner,
+ * which then reads the index in order instead of sorting the whole range.
+ */
+function buildRangeQuery(entity: Entity, order: PageOrder, selection: SQL, to: SQL): SQL {
   const table = entityTables[entity];
-  return sql`
-    from ${table}
+  const sortColumns = sql.join(order.listSortColumns(entity), sql`, `);
+  return sql`(
+    select ${selection} from ${table}
     where ${table.companyId} = ${parameters.companyId}
-      and ${table.syncedAt} > ${fromEpochMilliseconds(parameters.since)}`;
+      and (${sortColumns}) between (${order.parsePosition(parameters.from)}) and (${order.parsePosition(to)})
+    order by ${sortColumns} limit (select ${parameters.pageBytes} / ${FIXED_ROW_BYTES} + 1))`;
 }
 
-function buildRowSizesQuery(entity: Entity): SQL {
+function buildRowSizesQuery(entity: Entity, order: PageOrder): SQL {
   const textSizes = listRowFields(entity)
     .map((field) => getEntityColumn(entity, field))
     .filter((column) => ['text', 'json'].includes(column.getSQLType()))
     .map((column) => sql`coalesce(octet_length(${column}::text), 0)`);
-  const rowSize = sql.join([sql.raw(String(FIXED_ROW_BYTES)), ...textSizes], sql` + `);
-  return sql`(
-    select synced_at, ${rowSize} as bytes ${buildChangedRowsClause(entity)}
-    order by synced_at limit ${parameters.scanLimit})`;
+  const rowSize = sql.join([FIXED_ROW_BYTES, ...textSizes], sql` + `);
+  const selection = sql.join([...order.listSortColumns(entity), rowSize], sql`, `);
+  return buildRangeQuery(entity, order, selection, parameters.to);
 }
 
-/**
- * Splits the changed rows into pages of about `pageBytes`, and selects each page's last `syncedAt`.
- */
-function buildPageEndsQuery(entities: Entity[]): SQL {
+/** Selects the position of the row that fills the page, or no row if the whole range fits. */
+function buildPageEndQuery(entities: Entity[], order: PageOrder): SQL {
+  const rowSizesQueries = entities.map((entity) => buildRowSizesQuery(entity, order));
   return sql`
-    with row_sizes as (
-      select * from (${sql.join(entities.map(buildRowSizesQuery), sql` union all `)}) as changed
-      order by synced_at limit ${parameters.scanLimit}
-    ), row_offsets as (
-      select synced_at, sum(bytes) over (order by synced_at rows unbounded preceding) - bytes as byte_offset
-      from row_sizes
-    ), pages as (
-      select max(synced_at) as page_end from row_offsets group by byte_offset / ${parameters.pageBytes}
-    )
-    select
-      min(page_end) as first_page_end,
-      json_agg(${toEpochMilliseconds(sql`page_end`)} order by page_end) as page_ends
-    from pages`;
+    select ${order.position} as position
+    from (
+      select *, sum(bytes) over (order by ${order.aliases} rows unbounded preceding) as total_bytes
+      from (${sql.join(rowSizesQueries, sql` union all `)}) as row_sizes(${order.aliases}, bytes)
+    ) as running_totals
+    where total_bytes >= ${parameters.pageBytes}
+    order by ${order.aliases} limit 1`;
 }
 
-function buildCellExpression(entity: Entity, field: string): SQL {
-  const column = getEntityColumn(entity, field);
-  const baseField = getBaseTimestampField(field);
-  const time = baseField ? sql`${column} - ${getEntityColumn(entity, baseField)}` : column;
-  const value = isTimestampField(field) ? toEpochMilliseconds(time) : sql`${column}`;
-  if (ROW_HEADER_FIELDS.includes(field)) return value;
-  return sql`case when ${entityTables[entity].deletedAt} is null then ${value} end`;
-}
-
-/** Selects the JSON member `"<key>":{<columns>}` of the first page, or null if it has no rows. */
-function buildColumnsQuery(entity: Entity): SQL {
-  const columns = listRowFields(entity).map(
-    (field) => sql`${sql.raw(`'${field}'`)}, json_agg(${buildCellExpression(entity, field)})`,
-  );
+/** Selects the JSON text of the entity's columns, or null if the page has none of its rows. */
+function buildColumnsQuery(entity: Entity, order: PageOrder): SQL<string | null> {
+  const to = sql`coalesce(page_end.position, ${parameters.to})`;
   return sql`(
-    select ${sql.raw(`'"${SYNC_KEYS[entity]}":'`)} || json_build_object(${sql.join(columns, sql`, `)})
-    ${buildChangedRowsClause(entity)} and synced_at <= paging.first_page_end
+    select ${buildColumnsJson(entity)}::text
+    from ${buildRangeQuery(entity, order, sql`*`, to)} as ${entityTables[entity]}
     having count(*) > 0)`;
 }
 
 /** One statement, and so one snapshot. PostgreSQL builds the JSON, and the server forwards it. */
-export function preparePageQuery(database: Database, entities: Entity[]) {
-  const columnsQueries = sql.join(entities.map(buildColumnsQuery), sql`, `);
+export function preparePageQuery(database: Database, entities: Entity[], order: PageOrder) {
+  const batchTexts = Object.fromEntries(
+    entities.map((entity) => [entity, buildColumnsQuery(entity, order)]),
+  );
   return database
     .select({
       ...clockSelection,
-      pageEnds: sql<number[] | null>`paging.page_ends`,
-      columnsJson: sql<string>`concat('{', concat_ws(',', ${columnsQueries}), '}')`,
+      endPosition: sql<string | null>`page_end.position`,
+      batchTexts,
     })
     .from(companyClocks)
-    .crossJoin(sql`(${buildPageEndsQuery(entities)}) as paging`)
+    .leftJoin(sql`(${buildPageEndQuery(entities, order)}) as page_end`, sql`true`)
     .where(eq(companyClocks.companyId, parameters.companyId))
-    .prepare(`sync_page_${entities.map((entity) => ENTITIES.indexOf(entity)).join('_')}`);
+    .prepare(
+      `page_by_${order.name}_${entities.map((entity) => ENTITIES.indexOf(entity)).join('')}`,
+    );
 }
 
 export function prepareClockQuery(database: Database) {

@@ -1,70 +1,60 @@
-import {
-  decodeColumns,
-  encodeRow,
-  encodeTimestamp,
-  ENTITIES,
-  SYNC_KEYS,
-  type Columns,
-  type Entity,
-  type FieldValues,
-  type SyncQuery,
-} from '@lotline/core';
-import { intersection, memoize, sortBy } from 'es-toolkit';
+import { ROW_KEY_LENGTH, type Entity, type SyncPage, type SyncQuery } from '@lotline/core';
+import { memoize } from 'es-toolkit';
 import { getOnlyRow, type Database } from '../db/database';
-import { FIXED_ROW_BYTES, prepareClockQuery, preparePageQuery } from './pageQuery';
+import { ROW_KEY_ORDER, SYNCED_AT_ORDER, type PageOrder } from './pageOrder';
+import { prepareClockQuery, preparePageQuery } from './pageQuery';
 
-function convertToPlainRows(columnsJson: string): Record<string, FieldValues[]> {
-  const columnsByKey = JSON.parse(columnsJson) as Record<string, Columns>;
-  const rowsByKey: Record<string, FieldValues[]> = {};
-  for (const entity of ENTITIES) {
-    const columns = columnsByKey[SYNC_KEYS[entity]];
-    if (!columns) continue;
-    const rows = sortBy(decodeColumns(columns), ['syncedAt']);
-    rowsByKey[SYNC_KEYS[entity]] = rows.map((row) => encodeRow(entity, row));
-  }
-  return rowsByKey;
+export interface Page extends Pick<SyncPage, 'next' | 'nextKey' | 'hasMore' | 'epoch'> {
+  /** The JSON of each entity's columns. */
+  batchTexts: Partial<Record<Entity, string | null>>;
+  lastSyncedAt: number;
+  databaseTime: number;
 }
 
-/** Returns a function that builds the JSON body of a `GET /sync` response. */
-export function createPageReader(database: Database) {
-  const clockQuery = prepareClockQuery(database);
-  const getPageQuery = memoize((entities: Entity[]) => preparePageQuery(database, entities), {
-    getCacheKey: String,
-  });
+function incrementRowKey(key: string): string {
+  return (BigInt(`0x${key}`) + 1n).toString(16).padStart(ROW_KEY_LENGTH, '0');
+}
 
-  async function queryPage(
+/** Returns a function that reads the page for a `GET /sync` request. */
+export function createPageReader(database: Database) {
+  const memoizePageQuery = (order: PageOrder) =>
+    memoize((entities: Entity[]) => preparePageQuery(database, entities, order), {
+      getCacheKey: String,
+    });
+  const getChangesQuery = memoizePageQuery(SYNCED_AT_ORDER);
+  const getKeyRangeQuery = memoizePageQuery(ROW_KEY_ORDER);
+  const clockQuery = prepareClockQuery(database);
+
+  async function readChanges(
     companyId: string,
-    since: number,
-    { entities = ENTITIES, pageBytes, lookahead }: SyncQuery,
-  ) {
+    { since = 0, entities, pageBytes }: SyncQuery,
+  ): Promise<Page> {
     // Most polls find nothing new, which the clock row alone shows.
     const clock = getOnlyRow(await clockQuery.execute({ companyId }));
-    if (clock.lastSyncedAt <= since) return { ...clock, pageEnds: null, columnsJson: '{}' };
+    if (clock.lastSyncedAt <= since)
+      return { ...clock, batchTexts: {}, next: since, hasMore: false };
 
-    // One row more than the requested pages can hold shows whether another page follows.
-    const scanLimit = Math.ceil(((lookahead + 1) * pageBytes) / FIXED_ROW_BYTES) + 1;
-    const pageQuery = getPageQuery(intersection(ENTITIES, entities));
-    return getOnlyRow(await pageQuery.execute({ companyId, since, pageBytes, scanLimit }));
+    const parameters = { companyId, from: since + 1, to: Infinity, pageBytes };
+    const page = getOnlyRow(await getChangesQuery(entities).execute(parameters));
+    const next = Number(page.endPosition ?? page.lastSyncedAt);
+    return { ...page, next, hasMore: next < page.lastSyncedAt };
   }
 
-  return async function readPage(companyId: string, query: SyncQuery): Promise<string> {
-    const since = query.since ?? 0;
-    const page = await queryPage(companyId, since, query);
-    // No page starts at the end of the last one.
-    const [nextCursor, ...upcoming] = (page.pageEnds ?? []).slice(0, -1);
-    const envelope = {
-      next: encodeTimestamp(nextCursor ?? Math.max(page.lastSyncedAt, since)),
-      hasMore: nextCursor !== undefined,
-      upcoming:
-        query.lookahead > 0 ? upcoming.slice(0, query.lookahead).map(encodeTimestamp) : undefined,
-      // Never before a `syncedAt`, so that an edit timed after it wins against every pulled row.
-      serverTime: encodeTimestamp(Math.max(page.databaseTime, page.lastSyncedAt)),
-      epoch: page.epoch,
-    };
-    if (query.format === 'rows') {
-      return JSON.stringify({ rows: convertToPlainRows(page.columnsJson), ...envelope });
-    }
-    // `columnsJson` is inserted as text, to avoid parsing and serializing it again.
-    return `{"rows":{},"columns":${page.columnsJson},${JSON.stringify(envelope).slice(1)}`;
+  async function readKeyRange(
+    companyId: string,
+    { fromKey = '', toKey = '', entities, pageBytes }: SyncQuery,
+  ): Promise<Page> {
+    const from = fromKey.padEnd(ROW_KEY_LENGTH, '0');
+    const to = toKey.padEnd(ROW_KEY_LENGTH, 'f');
+    const { endPosition, ...page } = getOnlyRow(
+      await getKeyRangeQuery(entities).execute({ companyId, from, to, pageBytes }),
+    );
+    const nextKey = endPosition && endPosition < to ? incrementRowKey(endPosition) : undefined;
+    return { ...page, next: page.lastSyncedAt, nextKey, hasMore: nextKey !== undefined };
+  }
+
+  return function readPage(companyId: string, query: SyncQuery): Promise<Page> {
+    const isKeyRange = query.fromKey || query.toKey;
+    return isKeyRange ? readKeyRange(companyId, query) : readChanges(companyId, query);
   };
 }

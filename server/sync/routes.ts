@@ -11,6 +11,7 @@ import type { Database } from '../db/database';
 import { HttpError, parseInput } from '../http/errors';
 import { applyBatch } from './applyBatch';
 import { writeAsMember } from './companyClock';
+import { encodeColumnarPage, encodePlainPage } from './encodePage';
 import { readHistory } from './history';
 import { createPageReader } from './readPage';
 
@@ -26,9 +27,11 @@ export function createSyncRouter({ database, startFilePurge }: SyncDependencies)
 
   router.get('/sync', async (request, response) => {
     const { companyId } = requireMember(response);
-    response
-      .type('json')
-      .send(await readPage(companyId, parseInput(syncQuerySchema, request.query)));
+    const query = parseInput(syncQuerySchema, request.query);
+    const page = await readPage(companyId, query);
+    if (query.format === 'rows') response.json(encodePlainPage(page));
+    // Compressors and proxies know this type, and not `application/x-ndjson`.
+    else response.type('text').send(encodeColumnarPage(page));
   });
 
   router.post('/changes', async (request, response) => {

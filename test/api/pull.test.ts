@@ -1,5 +1,3 @@
-import { syncResponseSchema } from '@lotline/core';
-import { omitBy, sortBy } from 'es-toolkit';
 import { expect } from 'vitest';
 import { applyBatch } from '../../server/sync/applyBatch';
 import { writeAsMember } from '../../server/sync/companyClock';
@@ -51,55 +49,16 @@ test('a page of long notes is limited by its size', async ({ manager }) => {
   expect(JSON.stringify(await manager.fetchPage()).length).toBeLessThan(320_000);
 });
 
-test('the columnar format decodes to the plain rows', async ({ manager, account }) => {
-  await manager.createRow('task', {
-    accountId: account.id,
-    title: 'Quote',
-    dueAt: '9999-12-31T23:59:59.999Z',
-    status: 'done',
-  });
-  await manager.createRow('jobsite', {
-    accountId: account.id,
-    label: 'Pool',
-    areaSqm: 1011.7141056,
-    address: { city: 'Peña', lat: 1.5, lon: 2 },
-  });
-  const [deletedLead] = await createLeads(manager, 1, { notes: 'Secret' });
-  await manager.pushChange('delete', 'account', deletedLead.id);
-
-  async function fetchDecodedRows(format) {
-    const rows = Object.values(
-      syncResponseSchema.parse(await manager.fetchPage({ format })).rows,
-    ).flat();
-    return sortBy(rows, ['syncedAt']).map((row) => omitBy(row, (value) => value === null));
-  }
-  expect(await fetchDecodedRows('columns')).toEqual(await fetchDecodedRows('rows'));
+test.for([
+  'since=yesterday',
+  'since=2027-02-30T00:00:00.000Z',
+  'entities=logins',
+  'pageBytes=1',
+  'fromKey=xyz',
+  'fromKey=0&since=2027-01-01T00:00:00.000Z',
+])('the query %s gets 400', async (query, { manager }) => {
+  expect((await manager.sendRequest('GET', `/sync?${query}`)).status).toBe(400);
 });
-
-test('the pages at the upcoming cursors cover every row, even after edits', async ({ manager }) => {
-  const leads = await createLeads(manager, 100);
-  const query = { pageBytes: 2048, entities: 'account' };
-  const firstPage = await manager.fetchPage({ ...query, lookahead: 32 });
-  await manager.pushChanges(
-    leads.slice(30, 35).map(({ id }) => buildChange('update', 'account', id, { notes: 'Moved' })),
-  );
-
-  const pages = await Promise.all(
-    [firstPage.next, ...firstPage.upcoming].map((since) => manager.fetchPage({ ...query, since })),
-  );
-  const remainder = await manager.pullRows({ since: pages.at(-1).next });
-  const ids = [firstPage, ...pages, remainder]
-    .flatMap(({ rows }) => rows.accounts ?? [])
-    .map(({ id }) => id);
-  expect(new Set(ids)).toEqual(new Set(leads.map(({ id }) => id)));
-});
-
-test.for(['since=yesterday', 'since=2027-02-30T00:00:00.000Z', 'entities=logins', 'pageBytes=1'])(
-  'the query %s gets 400',
-  async (query, { manager }) => {
-    expect((await manager.sendRequest('GET', `/sync?${query}`)).status).toBe(400);
-  },
-);
 
 test('a pull during an open transaction and a second write misses neither', async ({
   server,

@@ -6,7 +6,10 @@ import {
   encodeRow,
   ENTITIES,
   EPOCH_CHANGED_CODE,
+  getParentId,
+  packId,
   parseChange,
+  ROW_KEY_LENGTH,
 } from '@lotline/core';
 import { noop, sortBy } from 'es-toolkit';
 import { ResponseError } from '@/services/api/errors';
@@ -16,6 +19,7 @@ import { WorkingSet } from '../../server/sync/workingSet';
 const ESTIMATED_ROW_BYTES = 300;
 
 const toPublicRow = (entity, row) => decodeTimestamps(encodeRow(entity, row));
+const getRowKey = ({ entity, row }) => packId((getParentId(entity, row) ?? row.id) + row.id);
 
 /** One company's backend in memory. It applies changes with the same rules as the server. */
 export class MemoryBackend {
@@ -26,6 +30,7 @@ export class MemoryBackend {
   beforeResponse = noop;
   /** The conflict switch: this member makes a later edit of every text that a device updates. */
   conflictingMember = undefined;
+  supportsKeyRanges = true;
 
   companyId = randomUUID();
   clock = new CompanyClock('', 0, 0);
@@ -144,20 +149,24 @@ export class MemoryBackend {
     return entities.flatMap((entity) => this.rows.listRows(entity).map((row) => ({ entity, row })));
   }
 
-  readPage({ since = 0, entities = ENTITIES, pageBytes }) {
-    const changed = sortBy(
-      this.listEntityRows(entities).filter(({ row }) => row.syncedAt > since),
-      [({ row }) => row.syncedAt],
+  readPage({ since = 0, entities = ENTITIES, fromKey, toKey = '', pageBytes }) {
+    const isKeyRange = fromKey !== undefined && this.supportsKeyRanges;
+    const [getPosition, from, to] = isKeyRange
+      ? [getRowKey, fromKey, toKey.padEnd(ROW_KEY_LENGTH, 'f')]
+      : [({ row }) => row.syncedAt, since + 1, Infinity];
+    const entityRows = sortBy(this.listEntityRows(entities), [getPosition]).filter(
+      (entityRow) => getPosition(entityRow) >= from && getPosition(entityRow) <= to,
     );
-    const page = changed.slice(0, Math.ceil(pageBytes / ESTIMATED_ROW_BYTES));
-    const hasMore = page.length < changed.length;
+    const page = entityRows.splice(0, Math.ceil(pageBytes / ESTIMATED_ROW_BYTES));
+    const hasMore = entityRows.length > 0;
     const rows = {};
     for (const { entity, row } of page) (rows[entity] ??= []).push(toPublicRow(entity, row));
     const { lastSyncedAt } = this.clock;
     return {
       rows,
       hasMore,
-      next: hasMore ? page.at(-1).row.syncedAt : lastSyncedAt,
+      next: hasMore && !isKeyRange ? page.at(-1).row.syncedAt : lastSyncedAt,
+      nextKey: hasMore && isKeyRange ? getRowKey(entityRows[0]) : undefined,
       serverTime: Math.max(Date.now(), lastSyncedAt),
       epoch: this.epoch,
     };

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { range } from 'es-toolkit';
+import { delay, noop, once, range } from 'es-toolkit';
 import { expect, vi } from 'vitest';
 import { ConnectionError, TimeoutError } from '@/services/api/errors';
 import { EngineHarness, test as engineTest } from '../support/engineTest';
@@ -20,8 +20,8 @@ const test = engineTest.extend({
 });
 
 function interruptSecondHistoryPage(newDevice) {
-  newDevice.backend.beforeRequest = ({ entities, since }) => {
-    if (entities.includes('activity') && since) throw new ConnectionError();
+  newDevice.backend.beforeRequest = ({ entities, toKey }) => {
+    if (entities.includes('activity') && toKey) throw new ConnectionError();
   };
   return newDevice.startEngine();
 }
@@ -32,11 +32,11 @@ test('accounts and tasks are usable before the history is complete', async ({ ne
   expect(newDevice.listRows('task')).toMatchObject([{ title: 'Newest row' }]);
 });
 
-test('resumes from its cursors after a restart', async ({ newDevice, backend }) => {
+test('resumes where it was cut after a restart', async ({ newDevice, backend }) => {
   await interruptSecondHistoryPage(newDevice);
   backend.beforeRequest = vi.fn();
   await newDevice.startEngine();
-  expect(backend.beforeRequest.mock.calls.filter(([{ since }]) => since === undefined)).toEqual([]);
+  expect(backend.beforeRequest.mock.calls.filter(([{ fromKey }]) => fromKey === '0')).toEqual([]);
   expect(newDevice.listRows('activity')).toHaveLength(ACTIVITY_COUNT);
 });
 
@@ -51,6 +51,46 @@ test('includes an account that is edited while the history is being pulled', asy
     backend.writeRow(teammate, 'update', 'account', accountId, { name: 'Renamed' });
   await newDevice.startEngine();
   expect(newDevice.findRow('account', accountId).name).toBe('Renamed');
+});
+
+test('includes a task that moves into a key range that is already stored', async ({
+  newDevice,
+  backend,
+  teammate,
+}) => {
+  const createAccount = (id) =>
+    backend.writeRow(teammate, 'create', 'account', id, { name: 'Lead' });
+  const firstAccount = createAccount(`0000${randomUUID().slice(4)}`);
+  const lastAccount = createAccount(`ffff${randomUUID().slice(4)}`);
+  range(1000).forEach(() => createAccount(randomUUID()));
+  const payload = { title: 'Moves', accountId: lastAccount.id };
+  const task = backend.writeRow(teammate, 'create', 'task', randomUUID(), payload);
+  backend.beforeResponse = once(() =>
+    backend.writeRow(teammate, 'update', 'task', task.id, { accountId: firstAccount.id }),
+  );
+  await newDevice.startEngine();
+  expect(newDevice.findRow('task', task.id).accountId).toBe(firstAccount.id);
+});
+
+test('pulls a range again if a later range was stored before it failed', async ({
+  newDevice,
+  backend,
+}) => {
+  backend.beforeResponse = async ({ toKey = 'ffff' }) => {
+    if (toKey === 'ffff') return;
+    await delay(0);
+    throw new ConnectionError();
+  };
+  await newDevice.startEngine();
+  backend.beforeResponse = noop;
+  await newDevice.startEngine();
+  newDevice.expectRowsToEqualServer('activity');
+});
+
+test('completes against a server that ignores key ranges', async ({ newDevice, backend }) => {
+  backend.supportsKeyRanges = false;
+  await newDevice.startEngine();
+  newDevice.expectRowsToEqualServer('activity');
 });
 
 test('completes on a link too slow for a full page', async ({ newDevice, backend }) => {

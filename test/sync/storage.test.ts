@@ -98,7 +98,7 @@ describe('a damaged cache', () => {
     [
       'a manifest of another format version',
       'manifest',
-      (text) => text.replace('"version":1', '"version":2'),
+      (text) => text.replace(/"version":\d+/, '"version":0'),
     ],
     ['a truncated manifest', 'manifest', (text) => text.slice(0, 20)],
     ['truncated segments', 'segments', (text) => text.slice(0, 20)],

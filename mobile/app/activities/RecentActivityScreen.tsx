@@ -3,16 +3,16 @@ import { SyncedEmptyState } from '@/components/record/SyncedEmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { useRows } from '@/hooks/useRows';
+import { useListEntries } from '@/hooks/useRows';
 
 export function RecentActivityScreen() {
-  const activities = useRows('activity');
+  const entries = useListEntries('activity');
   const now = useCurrentTime();
   return (
     <Screen title="Recent activity">
       <VirtualList
-        data={activities}
-        renderItem={({ item }) => <ActivityCard activity={item} now={now} />}
+        data={entries}
+        renderItem={({ item }) => <ActivityCard activityId={item.id} now={now} />}
         ListEmptyComponent={
           <SyncedEmptyState
             icon="pulse-outline"

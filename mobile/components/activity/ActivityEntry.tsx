@@ -81,9 +81,11 @@ export function TimelineEntry({ activity, now, isLast }: ActivityProps & { isLas
 }
 
 /** An entry in the company's feed. It opens its account. */
-export function ActivityCard({ activity, now }: ActivityProps) {
+export function ActivityCard({ activityId, now }: { activityId: string; now: number }) {
   const navigation = useAppNavigation();
-  const account = useRow('account', activity.accountId);
+  const activity = useRow('activity', activityId);
+  const account = useRow('account', activity?.accountId);
+  if (!activity) return null;
   return (
     <Card onPress={() => navigation.navigate('AccountDetail', { id: activity.accountId })}>
       <HStack gap="md" isTopAligned>

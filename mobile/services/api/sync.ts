@@ -12,7 +12,7 @@ import {
 } from '@lotline/core';
 import type { HttpClient } from './httpClient';
 
-export type PageRequest = Omit<SyncQuery, 'format'>;
+export type PageRequest = Omit<SyncQuery, 'format' | 'entities'> & { entities?: Entity[] };
 
 /** `GET /sync` and `POST /changes`. Both reject with an error from `./errors`. */
 export interface SyncBackend {
@@ -32,6 +32,7 @@ export function createSyncBackend(client: HttpClient): SyncBackend {
         entities: entities?.join(','),
         format: 'columns',
       };
+      // axios returns a body of several JSON lines as text.
       return client.requestJson(syncResponseSchema, { url: '/sync', params, signal });
     },
     sendChanges(changes, epoch) {

@@ -1,4 +1,4 @@
-import { ENTITIES, type AnyRow, type Entity } from '@lotline/core';
+import { decodeRows, ENTITIES, type AnyRow, type Entity } from '@lotline/core';
 import { difference, sumBy } from 'es-toolkit';
 import type { SyncContext } from './context';
 import type { Segment } from './storage/rowCache';
@@ -27,7 +27,7 @@ async function compactSegments(
   for (const segment of segments) {
     const storedRows = await cache.readSegment(segment);
     if (!storedRows) cache.dropDamagedSegment(segment);
-    for (const { id, syncedAt } of storedRows ?? []) {
+    for (const { id, syncedAt } of decodeRows(storedRows)) {
       const row = replica.findConfirmedRow(entity, id);
       if (row?.syncedAt === syncedAt) currentRows.add(row);
     }

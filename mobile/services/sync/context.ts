@@ -59,7 +59,7 @@ export function publishState(
     attemptCounts: queue.attemptCounts,
     notices: notices.items,
     unreadableItems: [...queue.unreadableItems, ...notices.unreadableItems],
-    isFirstSyncComplete: cache.manifest.cursor !== undefined,
+    isFirstSyncComplete: cache.manifest.isFirstSyncComplete,
     ...update,
   });
 }

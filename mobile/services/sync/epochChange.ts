@@ -1,4 +1,5 @@
 import {
+  decodeRows,
   isDeleted,
   isSameValue,
   listRowFields,
@@ -8,6 +9,7 @@ import {
 } from '@lotline/core';
 import { maxBy } from 'es-toolkit';
 import type { SyncContext } from './context';
+import { INITIAL_PULL_PROGRESS } from './storage/rowCache';
 
 interface RowComparison extends EntityRow {
   /** The restored server's version of `row`, if it has one. */
@@ -26,10 +28,7 @@ export async function startEpochChange(
   epoch: string,
 ): Promise<void> {
   const retiredSegments = [...cache.manifest.retiredSegments, ...cache.manifest.segments];
-  await cache.commitRows(
-    {},
-    { epoch, cursor: undefined, stageCursors: [], segments: [], retiredSegments },
-  );
+  await cache.commitRows({}, { ...INITIAL_PULL_PROGRESS, epoch, segments: [], retiredSegments });
   replica.markRowsUnconfirmed();
 }
 
@@ -37,7 +36,7 @@ async function compareRetiredRows({ cache, replica }: SyncContext): Promise<RowC
   const comparisons = new Map<string, RowComparison>();
   for (const segment of cache.manifest.retiredSegments) {
     const { entity } = segment;
-    for (const row of (await cache.readSegment(segment)) ?? []) {
+    for (const row of decodeRows(await cache.readSegment(segment))) {
       const key = `${entity}/${row.id}`;
       if (row.syncedAt < (comparisons.get(key)?.row.syncedAt ?? NEVER_SYNCED)) continue;
       const current = replica.findConfirmedRow(entity, row.id);

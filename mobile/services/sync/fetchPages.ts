@@ -2,19 +2,13 @@ import type { SyncPage } from '@lotline/core';
 import { clamp, noop } from 'es-toolkit';
 import type { PageRequest } from '@/services/api/sync';
 import type { SyncContext } from './context';
+import { isWholeKeyRange, listFollowingQueries, type PullQuery } from './pullQueries';
 import type { ClockSample } from './storage/serverClock';
 
-const LOOKAHEAD_PAGE_COUNT = 16;
 const MAX_REQUEST_LATENCY_MS = 500;
 const FULL_PAGE_BYTES = 512 * 1024;
-
-export type PullQuery = Pick<PageRequest, 'since' | 'entities'>;
-
-interface PageStream extends Pick<PullQuery, 'entities'> {
-  /** The `since` values that are known and not yet requested. */
-  cursors: (number | undefined)[];
-  hasResponse: boolean;
-}
+/** Smaller, because the rest of its range is not requested until it arrives. */
+const FIRST_PAGE_BYTES = 128 * 1024;
 
 type TimedPage = SyncPage & { clockSample: ClockSample };
 
@@ -38,57 +32,47 @@ async function fetchTimedPage(
 }
 
 /**
- * Yields each query's pages in order, and fetches later pages while the caller stores earlier ones.
- * The cursors in `upcoming` leave no gap, because an edit only ever moves a row to a later page.
+ * Yields pages as they arrive, each with the queries that remain after it. Later pages are fetched
+ * while the caller stores earlier ones, and earlier queries are fetched first.
  */
 export async function* fetchPages(
   context: SyncContext,
   queries: PullQuery[],
-): AsyncGenerator<{ queryIndex: number; page: TimedPage }> {
+): AsyncGenerator<{ page: TimedPage; remainingQueries: PullQuery[] }> {
   const abortController = new AbortController();
-  const streams = queries.map(({ since, entities }): PageStream => ({
-    entities,
-    cursors: [since],
-    hasResponse: false,
-  }));
-  const requests: { stream: PageStream; response: Promise<TimedPage> }[] = [];
-  let pageBytes = 0;
+  const requests = new Map<PullQuery, Promise<{ query: PullQuery; page: TimedPage }>>();
+  let remainingQueries = queries;
 
-  function startRequests() {
+  function startRequests(candidates: PullQuery[]) {
     const windowBytes = context.pullWindowBytes.value;
-    // Pages never shrink within one call, or they would end before the next `upcoming` cursor.
-    pageBytes = clamp(windowBytes, pageBytes, FULL_PAGE_BYTES);
-    const maxRequestCount = Math.ceil(windowBytes / pageBytes);
-    for (const stream of streams) {
-      while (requests.length < maxRequestCount && stream.cursors.length > 0) {
-        const since = stream.cursors.shift();
-        const lookahead =
-          stream.cursors.length === 0 && maxRequestCount > 1 ? LOOKAHEAD_PAGE_COUNT : 0;
-        const request = { since, lookahead, entities: stream.entities, pageBytes };
-        const response = fetchTimedPage(context, request, abortController.signal);
-        // The request may fail before it is awaited, or never be awaited.
-        response.catch(noop);
-        requests.push({ stream, response });
-      }
-      // A later query gets only the capacity that the earlier ones are known not to need.
-      if (!stream.hasResponse) return;
+    for (const query of candidates) {
+      if (requests.has(query) || requests.size >= windowBytes / FULL_PAGE_BYTES) continue;
+      const pageBytes = Math.min(
+        windowBytes,
+        isWholeKeyRange(query) ? FIRST_PAGE_BYTES : FULL_PAGE_BYTES,
+      );
+      const request = fetchTimedPage(context, { ...query, pageBytes }, abortController.signal).then(
+        (page) => ({ query, page }),
+      );
+      // The request may fail before it is awaited, or never be awaited.
+      request.catch(noop);
+      requests.set(query, request);
     }
   }
 
   try {
-    startRequests();
-    for (let request = requests.shift(); request; request = requests.shift()) {
-      const { stream } = request;
-      const page = await request.response;
-      stream.hasResponse = true;
-      const isLastRequest =
-        stream.cursors.length === 0 && requests.every((other) => other.stream !== stream);
-      if (!page.hasMore) stream.cursors = [];
-      else if (isLastRequest) stream.cursors = [page.next, ...(page.upcoming ?? [])];
-      startRequests();
-      yield { queryIndex: streams.indexOf(stream), page };
+    // Later queries wait for the first page, which shows how much capacity the first one needs.
+    startRequests(queries.slice(0, 1));
+    while (requests.size > 0) {
+      const { query, page } = await Promise.race(requests.values());
+      requests.delete(query);
+      remainingQueries = remainingQueries.flatMap((other) =>
+        other === query ? listFollowingQueries(query, page) : other,
+      );
+      startRequests(remainingQueries);
+      yield { page, remainingQueries };
     }
   } finally {
-    if (requests.length > 0) abortController.abort();
+    if (requests.size > 0) abortController.abort();
   }
 }

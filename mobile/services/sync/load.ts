@@ -1,10 +1,10 @@
-import { ENTITIES, NEVER_SYNCED, type Entity } from '@lotline/core';
+import { decodeRows, ENTITIES, NEVER_SYNCED, type Entity } from '@lotline/core';
 import { difference } from 'es-toolkit';
 import { publishState, type SyncContext } from './context';
+import { HISTORY_ENTITIES } from './pullQueries';
 import type { LoadStage } from './store';
 
 const ACCOUNT_LIST_ENTITIES: Entity[] = ['member', 'account'];
-export const HISTORY_ENTITIES: Entity[] = ['activity', 'taskComment'];
 
 const ENTITIES_BY_LOAD_STAGE: [LoadStage, Entity[]][] = [
   ['accounts', ACCOUNT_LIST_ENTITIES],
@@ -22,7 +22,7 @@ async function loadSegments({ cache, replica }: SyncContext, entities: Entity[])
       continue;
     }
     const rows = retiredSegments.includes(segment)
-      ? storedRows.map((row) => ({ ...row, syncedAt: NEVER_SYNCED }))
+      ? decodeRows(storedRows).map((row) => ({ ...row, syncedAt: NEVER_SYNCED }))
       : storedRows;
     replica.putConfirmedRows({ [segment.entity]: rows });
   }

@@ -16,3 +16,8 @@ export function toEpochMilliseconds(timestamp: SQLWrapper): SQL<number> {
 export function fromEpochMilliseconds(milliseconds: SQLWrapper): SQL {
   return sql`to_timestamp(${milliseconds}::float8 / 1000)`;
 }
+
+/** A UUID's 32 digits, without its hyphens. */
+export function toHex(uuid: SQLWrapper): SQL {
+  return sql`encode(uuid_send(${uuid}), 'hex')`;
+}

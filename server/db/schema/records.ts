@@ -75,7 +75,7 @@ export const contacts = pgTable(
   },
   (table) => [
     ...defineSyncedKeys('contacts', table, [[table.accountId, accounts]]),
-    index().on(table.accountId),
+    index().on(table.companyId, table.accountId, table.id),
   ],
 );
 
@@ -91,7 +91,7 @@ export const jobsites = pgTable(
   },
   (table) => [
     ...defineSyncedKeys('jobsites', table, [[table.accountId, accounts]]),
-    index().on(table.accountId),
+    index().on(table.companyId, table.accountId, table.id),
   ],
 );
 
@@ -118,6 +118,11 @@ export const tasks = pgTable(
       [table.creatorId, members],
     ]),
     index().on(table.accountId),
+    index('tasks_row_key').on(
+      table.companyId,
+      sql`coalesce(${table.accountId}, ${table.id})`,
+      table.id,
+    ),
   ],
 );
 
@@ -142,7 +147,7 @@ export const attachments = pgTable(
       [table.jobsiteId, jobsites],
       [table.uploadedBy, members],
     ]),
-    index().on(table.accountId),
+    index().on(table.companyId, table.accountId, table.id),
     index('attachments_to_purge')
       .on(table.storageKey)
       .where(sql`${table.deletedAt} is not null and ${table.purgedAt} is null`),
@@ -168,7 +173,7 @@ export const activities = pgTable(
       [table.jobsiteId, jobsites],
       [table.authorId, members],
     ]),
-    index().on(table.accountId),
+    index().on(table.companyId, table.accountId, table.id),
   ],
 );
 
@@ -185,6 +190,6 @@ export const taskComments = pgTable(
       [table.taskId, tasks],
       [table.authorId, members],
     ]),
-    index().on(table.taskId),
+    index().on(table.companyId, table.taskId, table.id),
   ],
 );

@@ -1,8 +1,8 @@
 import {
   normalizeSearchText,
+  packId,
   parseSearchTerms,
   type Account,
-  type AnyRow,
   type Entity,
   type Row,
 } from '@lotline/core';
@@ -14,16 +14,17 @@ interface SearchSource {
 
 /** Searches accounts by their own text and by that of their contacts and jobsites. */
 export class AccountSearch {
-  private readonly searchTextsByAccountId = new Map<unknown, string>();
+  private readonly searchTextsByPackedId = new Map<string, string>();
   /** In the order of the account list. Undefined after a change. */
   private orderedSearchTexts: string[] | undefined;
   private lastResult: { query: string; accounts: readonly Account[] } | undefined;
 
   constructor(private readonly source: SearchSource) {}
 
-  invalidateRow(entity: Entity, row: AnyRow): void {
+  /** Call when the account, or a row of `entity` that belongs to it, changes. */
+  invalidateAccount(entity: Entity, packedAccountId: string): void {
     if (entity !== 'account' && entity !== 'contact' && entity !== 'jobsite') return;
-    this.searchTextsByAccountId.delete(entity === 'account' ? row.id : row.accountId);
+    this.searchTextsByPackedId.delete(packedAccountId);
     this.orderedSearchTexts = undefined;
     this.lastResult = undefined;
   }
@@ -40,8 +41,9 @@ export class AccountSearch {
 
   /** Builds the account's search text unless it is cached. */
   getSearchText(account: Account): string {
-    const searchText = this.searchTextsByAccountId.get(account.id) ?? this.buildSearchText(account);
-    this.searchTextsByAccountId.set(account.id, searchText);
+    const packedId = packId(account.id);
+    const searchText = this.searchTextsByPackedId.get(packedId) ?? this.buildSearchText(account);
+    this.searchTextsByPackedId.set(packedId, searchText);
     return searchText;
   }
 

@@ -8,6 +8,7 @@ import {
   projectChange,
   type AnyRow,
   type Author,
+  type BatchesByEntity,
   type Change,
   type Entity,
   type Row,
@@ -15,6 +16,7 @@ import {
   type RowsByEntity,
 } from '@lotline/core';
 import { AccountSearch } from './accountSearch';
+import type { ListEntry } from './sortedList';
 import { Table } from './table';
 
 /**
@@ -24,11 +26,14 @@ import { Table } from './table';
 export class Replica implements RowReader {
   readonly accountSearch: AccountSearch = new AccountSearch(this);
   private readonly tables = mapEntities(
-    (entity) => new Table(entity, (row) => this.accountSearch.invalidateRow(entity, row)),
+    (entity) =>
+      new Table(entity, (packedId, packedParentId) =>
+        this.accountSearch.invalidateAccount(entity, packedParentId ?? packedId),
+      ),
   );
   /** Reads the tables as they are, without replaying the queue. */
   private readonly tableReader: RowReader = {
-    findRow: (entity, id) => this.tables[entity].rowsById.get(id),
+    findRow: (entity, id) => this.tables[entity].findRow(id),
     listChildren: (entity, parentId) => this.tables[entity].listChildren(parentId),
   };
   private replayedChanges: Change[] = [];
@@ -39,11 +44,16 @@ export class Replica implements RowReader {
   ) {}
 
   findRow(entity: Entity, id: string): AnyRow | undefined {
-    return this.getReplayedTable(entity).rowsById.get(id);
+    return this.getReplayedTable(entity).findRow(id);
   }
 
   listRows<E extends Entity>(entity: E): readonly Row<E>[] {
-    return this.getReplayedTable(entity).listRows() as readonly Row<E>[];
+    return this.getReplayedTable(entity).getFullList().listRows() as readonly Row<E>[];
+  }
+
+  /** The order of `listRows`, for a list that is too long to decode whole. */
+  listEntries(entity: Entity): readonly ListEntry[] {
+    return this.getReplayedTable(entity).getFullList().listEntries();
   }
 
   listChildren<E extends Entity>(entity: E, parentId: string): readonly Row<E>[] {
@@ -56,7 +66,7 @@ export class Replica implements RowReader {
 
   /** Includes tombstones. */
   countRows(entity: Entity): number {
-    return this.getReplayedTable(entity).rowsById.size;
+    return this.getReplayedTable(entity).countRows();
   }
 
   findConfirmedRow(entity: Entity, id: string): AnyRow | undefined {
@@ -64,15 +74,9 @@ export class Replica implements RowReader {
   }
 
   /** A row never replaces one with a later `syncedAt`. */
-  putConfirmedRows(rows: RowsByEntity): void {
+  putConfirmedRows(rows: BatchesByEntity): void {
     this.rollBackQueue();
-    for (const entity of ENTITIES) {
-      const table = this.tables[entity];
-      for (const row of rows[entity] ?? []) {
-        const current = table.rowsById.get(row.id);
-        if (!current || row.syncedAt >= current.syncedAt) table.writeRow(row.id, row);
-      }
-    }
+    for (const entity of ENTITIES) this.tables[entity].putConfirmedRows(rows[entity] ?? []);
   }
 
   /**
@@ -102,16 +106,17 @@ export class Replica implements RowReader {
   markRowsUnconfirmed(): void {
     this.rollBackQueue();
     for (const table of Object.values(this.tables)) {
-      table.rowsById.forEach((row, id) => table.writeRow(id, { ...row, syncedAt: NEVER_SYNCED }));
+      for (const row of table.listStoredRows())
+        table.writeRow(row.id, { ...row, syncedAt: NEVER_SYNCED });
     }
   }
 
   removeUnconfirmedRows(): void {
     this.rollBackQueue();
     for (const table of Object.values(this.tables)) {
-      table.rowsById.forEach((row, id) => {
-        if (row.syncedAt === NEVER_SYNCED) table.writeRow(id, undefined);
-      });
+      for (const row of table.listStoredRows()) {
+        if (row.syncedAt === NEVER_SYNCED) table.writeRow(row.id, undefined);
+      }
     }
   }
 

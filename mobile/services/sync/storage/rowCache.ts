@@ -1,13 +1,22 @@
-import { ENTITIES, type AnyRow, type Entity, type RowsByEntity } from '@lotline/core';
-import { attemptAsync, chunk, difference } from 'es-toolkit';
+import {
+  columnBatchSchema,
+  decodeRows,
+  ENTITIES,
+  type AnyRow,
+  type BatchesByEntity,
+  type Entity,
+  type RowBatch,
+  type SyncPage,
+} from '@lotline/core';
+import { attemptAsync, difference } from 'es-toolkit';
 import { z } from 'zod';
 import { parseJson } from '@/utils/parseJson';
+import { FIRST_SYNC_QUERIES } from '../pullQueries';
 import type { ScopedStorage } from './scopedStorage';
 
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 const MANIFEST_KEY = 'cache/manifest';
 const SEGMENT_KEY_PREFIX = 'cache/segments/';
-const MAX_SEGMENT_ROW_COUNT = 1000;
 // At 3 bytes for each UTF-16 code unit, this is below Android's limit of about 2 MB for a value.
 const MAX_SEGMENT_LENGTH = 600_000;
 
@@ -18,13 +27,17 @@ const segmentSchema = z.object({
   length: z.number(),
 });
 
+const keyRangeQuerySchema = z
+  .object({ entities: z.array(z.enum(ENTITIES)), fromKey: z.string(), toKey: z.string() })
+  .partial();
+
 const manifestSchema = z.object({
   version: z.literal(FORMAT_VERSION),
   epoch: z.string().optional(),
-  /** Covers every entity. Undefined until the first sync completes. */
+  /** Covers every row but those that `firstSyncQueries` have yet to pull. */
   cursor: z.number().optional(),
-  /** During the first sync, the cursor of each stage that has started. */
-  stageCursors: z.array(z.number()),
+  firstSyncQueries: z.array(keyRangeQuerySchema),
+  isFirstSyncComplete: z.boolean(),
   segments: z.array(segmentSchema),
   /** Segments from earlier epochs. They are kept until the first sync of this epoch completes. */
   retiredSegments: z.array(segmentSchema),
@@ -32,14 +45,20 @@ const manifestSchema = z.object({
 });
 
 // Checking every row would double the load time. `length` and the JSON syntax detect damage.
-const segmentRowsSchema = z.custom<AnyRow[]>(Array.isArray);
+const segmentRowsSchema = z.union([z.custom<AnyRow[]>(Array.isArray), columnBatchSchema]);
 
 export type Segment = z.output<typeof segmentSchema>;
 export type Manifest = z.output<typeof manifestSchema>;
 
+export const INITIAL_PULL_PROGRESS = {
+  cursor: undefined,
+  firstSyncQueries: FIRST_SYNC_QUERIES,
+  isFirstSyncComplete: false,
+};
+
 const EMPTY_MANIFEST: Manifest = {
   version: FORMAT_VERSION,
-  stageCursors: [],
+  ...INITIAL_PULL_PROGRESS,
   segments: [],
   retiredSegments: [],
   nextSegmentId: 1,
@@ -67,32 +86,38 @@ export class RowCache {
   }
 
   /** Returns undefined if the segment is missing or damaged. */
-  async readSegment(segment: Segment): Promise<AnyRow[] | undefined> {
+  async readSegment(segment: Segment): Promise<RowBatch | undefined> {
     const text = await this.readText(getSegmentKey(segment));
     return text?.length === segment.length ? parseJson(segmentRowsSchema, text) : undefined;
   }
 
-  /** Resets the cursors, so that the next pull is a full one. The next commit persists this. */
+  /** Restarts the first sync. The next commit persists this. */
   dropDamagedSegment(segment: Segment): void {
     this.manifest = {
       ...this.manifest,
       segments: difference(this.manifest.segments, [segment]),
       retiredSegments: difference(this.manifest.retiredSegments, [segment]),
-      cursor: undefined,
-      stageCursors: [],
+      ...INITIAL_PULL_PROGRESS,
     };
   }
 
-  /** Appends `rows` as new segments, then commits them together with `update`. */
-  async commitRows(rows: RowsByEntity, update: Partial<Manifest>): Promise<void> {
+  /**
+   * Appends `rows` as new segments, then commits them together with `update`. A batch
+   * that is in `batchTexts` is stored as it was received.
+   */
+  async commitRows(
+    rows: BatchesByEntity,
+    update: Partial<Manifest>,
+    batchTexts?: SyncPage['batchTexts'],
+  ): Promise<void> {
     const manifest = { ...this.manifest, ...update };
     const segments = [...manifest.segments];
     // Reusing the ids of a failed commit overwrites the segments that it left behind.
     this.nextSegmentId = manifest.nextSegmentId;
     for (const entity of ENTITIES) {
-      for (const segmentRows of chunk(rows[entity] ?? [], MAX_SEGMENT_ROW_COUNT)) {
-        segments.push(...(await this.writeSegments(entity, segmentRows)));
-      }
+      segments.push(
+        ...(await this.writeSegments(entity, rows[entity] ?? [], batchTexts?.[entity])),
+      );
     }
     await this.writeManifest({ ...manifest, segments, nextSegmentId: this.nextSegmentId });
   }
@@ -131,9 +156,14 @@ export class RowCache {
     this.manifest = manifest;
   }
 
-  private async writeSegments(entity: Entity, rows: AnyRow[]): Promise<Segment[]> {
-    const text = JSON.stringify(rows);
-    if (text.length > MAX_SEGMENT_LENGTH && rows.length > 1) {
+  private async writeSegments(
+    entity: Entity,
+    batch: RowBatch,
+    text = JSON.stringify(decodeRows(batch)),
+  ): Promise<Segment[]> {
+    if (batch.length === 0) return [];
+    if (text.length > MAX_SEGMENT_LENGTH && batch.length > 1) {
+      const rows = decodeRows(batch);
       const middleIndex = Math.ceil(rows.length / 2);
       return [
         ...(await this.writeSegments(entity, rows.slice(0, middleIndex))),
@@ -143,7 +173,7 @@ export class RowCache {
     const segment = {
       id: this.nextSegmentId++,
       entity,
-      rowCount: rows.length,
+      rowCount: batch.length,
       length: text.length,
     };
     await this.storage.writeValue(getSegmentKey(segment), text);

@@ -1,0 +1,46 @@
+import {
+  columnBatchSchema,
+  decodeRows,
+  encodeRow,
+  encodeTimestamp,
+  ENTITIES,
+  SYNC_KEYS,
+  type FieldValues,
+} from '@lotline/core';
+import type { Page } from './readPage';
+
+function buildEnvelope({ next, nextKey, hasMore, databaseTime, lastSyncedAt, epoch }: Page) {
+  // Never before a `syncedAt`, so that an edit timed after it wins against every pulled row.
+  const serverTime = encodeTimestamp(Math.max(databaseTime, lastSyncedAt));
+  return { next: encodeTimestamp(next), nextKey, hasMore, serverTime, epoch };
+}
+
+function listBatches({ batchTexts }: Page) {
+  return ENTITIES.flatMap((entity) => {
+    const text = batchTexts[entity];
+    return text ? { entity, text } : [];
+  });
+}
+
+export function encodePlainPage(page: Page) {
+  const rows: Record<string, FieldValues[]> = {};
+  for (const { entity, text } of listBatches(page)) {
+    const batch = columnBatchSchema.parse(JSON.parse(text));
+    rows[SYNC_KEYS[entity]] = decodeRows(batch).map((row) => encodeRow(entity, row));
+  }
+  return { rows, ...buildEnvelope(page) };
+}
+
+/** Each batch has a line of its own, so that a device can store it without serializing it again. */
+export function encodeColumnarPage(page: Page): string {
+  const batches = listBatches(page);
+  // With `rows`, a header that no line follows is also a valid plain page.
+  const header = {
+    rows: {},
+    ...buildEnvelope(page),
+    entities: batches.map(({ entity }) => entity),
+  };
+  // A `json` column keeps the whitespace that it was written with.
+  const lines = batches.map(({ text }) => text.replaceAll('\n', ''));
+  return [JSON.stringify(header), ...lines].join('\n');
+}

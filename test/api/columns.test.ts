@@ -1,0 +1,78 @@
+import { decodeRows, encodeTimestamps, syncResponseSchema } from '@lotline/core';
+import { isNil, omitBy } from 'es-toolkit';
+import { expect } from 'vitest';
+import { buildLead } from '../support/apiClient';
+import { test } from '../support/apiTest';
+
+const fetchColumnarPage = async (client) => String(await client.fetchPage({ format: 'columns' }));
+
+async function fetchDecodedRows(client, entity) {
+  const { rows } = syncResponseSchema.parse(await fetchColumnarPage(client));
+  return decodeRows(rows[entity]).map((row) => omitBy(encodeTimestamps(row), isNil));
+}
+
+test('columns decode to the stored rows, with and without optional values', async ({
+  manager,
+  account,
+}) => {
+  const tasks = [
+    await manager.createRow('task', { title: 'No account' }),
+    await manager.createRow('task', {
+      accountId: account.id,
+      title: 'Quote',
+      description: 'Two\nlines, "quoted" \\ \u2028 🌳',
+      dueAt: '9999-12-31T23:59:59.999Z',
+      status: 'done',
+    }),
+    await manager.createRow('task', { title: 'Overdue', dueAt: '1970-01-01T00:00:00.000Z' }),
+  ];
+  expect(await fetchDecodedRows(manager, 'task')).toEqual(tasks.map((task) => omitBy(task, isNil)));
+});
+
+test('the columns of a deleted row hold none of its content', async ({ manager, account }) => {
+  await manager.pushChange('delete', 'account', account.id);
+  const [tombstone] = await fetchDecodedRows(manager, 'account');
+  expect(Object.keys(tombstone).sort()).toEqual([
+    'createdAt',
+    'deletedAt',
+    'id',
+    'syncedAt',
+    'updatedAt',
+  ]);
+});
+
+test('an address stored with line breaks does not split its line', async ({
+  server,
+  manager,
+  account,
+}) => {
+  const address = { city: 'Peña', lat: 1.5 };
+  await server.queryRows('update accounts set address = $1 where id = $2', [
+    JSON.stringify(address, null, 2),
+    account.id,
+  ]);
+  expect(await fetchDecodedRows(manager, 'account')).toMatchObject([{ address }]);
+});
+
+test('a page that lacks its last line is refused', async ({ manager, account: _account }) => {
+  const text = await fetchColumnarPage(manager);
+  expect(syncResponseSchema.safeParse(text.slice(0, text.lastIndexOf('\n'))).success).toBe(false);
+});
+
+test('a page whose escaped text exceeds the 2 MB value limit survives a restart', async ({
+  app,
+  manager,
+  member,
+}) => {
+  const notes = `Notes${'\u0001'.repeat(19_000)}`;
+  for (let batchIndex = 0; batchIndex < 4; batchIndex++)
+    await manager.pushChanges(Array.from({ length: 30 }, () => buildLead({ notes })));
+  await app.sessionManager.signOut();
+  await app.signIn(member);
+  await app.engine.requestSync();
+  app.failRequests();
+  await app.startApp();
+  await app.engine.requestSync();
+  const accounts = app.state.replica.listRows('account');
+  expect(accounts.filter((account) => account.notes === notes)).toHaveLength(120);
+});
