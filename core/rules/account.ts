@@ -74,6 +74,7 @@ export const accountRules: EntityRules<Account> = {
   }),
 
   completeUpdate(account, payload, { time }) {
+    if (!payload.type && !payload.status) return payload;
     const { type, status } = canTransition(account, payload)
       ? resolveStage(account, payload)
       : account;

@@ -1,3 +1,4 @@
+import type { FieldValues } from '@lotline/core';
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { fromEpochMilliseconds } from './schema/columns';
@@ -19,20 +20,27 @@ export function joinColumns(
 }
 
 /**
- * Builds an insert that sends all of `rows` as one JSON parameter. Drizzle's `values()` binds one
- * parameter for each cell, which is slower and fails above 65,535 cells.
+ * Builds an insert that sends each column as one JSON array, and `sharedValues` once. Drizzle's
+ * `values()` binds one parameter for each cell, which is slower and fails above 65,535 cells.
  */
-export function buildBulkInsert(table: PgTable, rows: object[]): SQL {
-  const columnNames = joinColumns(table, (column) => sql`${sql.identifier(column.name)}`);
-  const inputTypes = joinColumns(table, (column, field) => {
-    const type = isTimestampColumn(column) ? 'float8' : column.getSQLType();
-    return sql`${sql.identifier(field)} ${sql.raw(type)}`;
-  });
+export function buildBulkInsert(
+  table: PgTable,
+  rows: FieldValues[],
+  sharedValues: Record<string, string> = {},
+): SQL {
+  const rowFields = Object.keys(getTableColumns(table)).filter((field) => !(field in sharedValues));
+  const inputs = rowFields.map(
+    (field) => sql`json_array_elements_text(${JSON.stringify(rows.map((row) => row[field]))})`,
+  );
+  const inputNames = rowFields.map((field) => sql.identifier(field));
   const values = joinColumns(table, (column, field) => {
-    const value = sql`input.${sql.identifier(field)}`;
-    return isTimestampColumn(column) ? fromEpochMilliseconds(value) : value;
+    const text = sql`${sharedValues[field] ?? sql.identifier(field)}`;
+    return isTimestampColumn(column)
+      ? fromEpochMilliseconds(text)
+      : sql`${text}::${sql.raw(column.getSQLType())}`;
   });
   return sql`
-    insert into ${table} (${columnNames})
-    select ${values} from json_to_recordset(${JSON.stringify(rows)}) as input(${inputTypes})`;
+    insert into ${table} (${joinColumns(table, ({ name }) => sql`${sql.identifier(name)}`)})
+    select ${values}
+    from rows from (${sql.join(inputs, sql`, `)}) as input(${sql.join(inputNames, sql`, `)})`;
 }

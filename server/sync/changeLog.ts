@@ -37,10 +37,7 @@ export async function insertLogEntries(
   entries: LogEntry[],
 ): Promise<void> {
   if (entries.length === 0) return;
-  const rows = entries.map((entry) => ({
-    ...entry,
-    companyId: author.companyId,
-    memberId: author.id,
-  }));
-  await transaction.execute(buildBulkInsert(changeLog, rows));
+  await transaction.execute(
+    buildBulkInsert(changeLog, entries, { companyId: author.companyId, memberId: author.id }),
+  );
 }

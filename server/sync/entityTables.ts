@@ -57,10 +57,7 @@ export async function upsertRows(
   rows: VersionedRow[],
 ): Promise<void> {
   const table = entityTables[entity];
-  const insert = buildBulkInsert(
-    table,
-    rows.map((row) => ({ ...row, companyId })),
-  );
+  const insert = buildBulkInsert(table, rows, { companyId });
   const assignments = joinColumns(
     table,
     ({ name }) => sql`${sql.identifier(name)} = excluded.${sql.identifier(name)}`,
