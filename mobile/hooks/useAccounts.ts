@@ -21,7 +21,7 @@ export function useSearchWarmUp(): void {
     let startIndex = 0;
     const timer = setInterval(() => {
       const accounts = replica
-        .listRows('account')
+        .listLazyRows('account')
         .slice(startIndex, startIndex + SEARCH_WARM_UP_BATCH_SIZE);
       for (const account of accounts) replica.accountSearch.getSearchText(account);
       startIndex += SEARCH_WARM_UP_BATCH_SIZE;
@@ -33,8 +33,10 @@ export function useSearchWarmUp(): void {
 
 export function useAccountList(query: string, { type, status }: AccountFilter) {
   const matches = useSyncState(({ replica }) => replica.accountSearch.findAccounts(query));
-  const all = status ? matches.filter((account) => account.status === status) : matches;
-  const [lead, customer] = partition(all, (account) => account.type === 'lead');
+  const all = status
+    ? matches.filter((account) => account.readField('status') === status)
+    : matches;
+  const [lead, customer] = partition(all, (account) => account.readField('type') === 'lead');
   const accountsByType = { all, lead, customer };
   return { accounts: accountsByType[type ?? 'all'], accountsByType };
 }

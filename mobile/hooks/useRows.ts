@@ -21,9 +21,9 @@ export function useRows<E extends Entity>(entity: E): readonly Row<E>[] {
   return useSyncState(({ replica }) => replica.listRows(entity));
 }
 
-/** For a list too long to decode whole. Each item then reads its own row with `useRow`. */
-export function useListEntries(entity: Entity): readonly { id: string }[] {
-  return useSyncState(({ replica }) => replica.listEntries(entity));
+/** For a long list, of which a screen decodes only the rows that it shows. */
+export function useLazyRows<E extends Entity>(entity: E, parentId?: string) {
+  return useSyncState(({ replica }) => replica.listLazyRows(entity, parentId));
 }
 
 export function useChildRows<E extends Entity>(

@@ -3,20 +3,17 @@ import { groupBy } from 'es-toolkit';
 import { useDevice } from '@/context/AppContext';
 import type { TaskFilter } from '@/types/navigation';
 import { showErrorToast, showToast } from '@/utils/toast';
-import { useRowActions } from './useRows';
-import { useSyncState } from './useSyncState';
+import { useLazyRows, useRowActions } from './useRows';
+
+const FILTER_FIELDS = ['jobsiteId', 'assigneeId', 'creatorId'] as const;
 
 export type TaskListItem = Task | { id: TaskGroup; taskCount: number };
 
-export function useFilteredTasks({ accountId, jobsiteId, assigneeId }: TaskFilter): Task[] {
-  const tasks = useSyncState(({ replica }) =>
-    accountId ? replica.listChildren('task', accountId) : replica.listRows('task'),
-  );
-  return tasks.filter(
-    (task) =>
-      (!jobsiteId || task.jobsiteId === jobsiteId) &&
-      (!assigneeId || task.assigneeId === assigneeId),
-  );
+export function useFilteredTasks(filter: TaskFilter & { creatorId?: string }): Task[] {
+  const fields = FILTER_FIELDS.filter((field) => filter[field]);
+  return useLazyRows('task', filter.accountId)
+    .filter((task) => fields.every((field) => task.readField(field) === filter[field]))
+    .map((task) => task.decodeRow());
 }
 
 export function useOpenTaskCount(assigneeId: string): number {

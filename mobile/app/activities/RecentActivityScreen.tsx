@@ -3,16 +3,17 @@ import { SyncedEmptyState } from '@/components/record/SyncedEmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { useListEntries } from '@/hooks/useRows';
+import { useLazyRows } from '@/hooks/useRows';
 
 export function RecentActivityScreen() {
-  const entries = useListEntries('activity');
+  const activities = useLazyRows('activity');
   const now = useCurrentTime();
   return (
     <Screen title="Recent activity">
       <VirtualList
-        data={entries}
-        renderItem={({ item }) => <ActivityCard activityId={item.id} now={now} />}
+        data={activities}
+        keyExtractor={(item) => item.packedId}
+        renderItem={({ item }) => <ActivityCard activity={item.decodeRow()} now={now} />}
         ListEmptyComponent={
           <SyncedEmptyState
             icon="pulse-outline"

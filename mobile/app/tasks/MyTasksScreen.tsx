@@ -4,7 +4,8 @@ import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { FloatingAddButton } from '@/components/ui/FloatingAddButton';
 import { Screen, Toolbar } from '@/components/ui/Screen';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useCurrentMember, useRows } from '@/hooks/useRows';
+import { useCurrentMember } from '@/hooks/useRows';
+import { useFilteredTasks } from '@/hooks/useTasks';
 
 const FILTERS = [
   {
@@ -24,9 +25,9 @@ const FILTERS = [
 export function MyTasksScreen() {
   const navigation = useAppNavigation();
   const { id: memberId } = useCurrentMember();
-  const allTasks = useRows('task');
   const [selectedFilter, setSelectedFilter] = useState<(typeof FILTERS)[number]>(FILTERS[0]);
   const { field, emptyTitle } = selectedFilter;
+  const tasks = useFilteredTasks({ [field]: memberId });
   return (
     <Screen title="My Tasks">
       <Toolbar>
@@ -42,11 +43,7 @@ export function MyTasksScreen() {
           ))}
         </ChipGroup>
       </Toolbar>
-      <TaskList
-        key={field}
-        tasks={allTasks.filter((task) => task[field] === memberId)}
-        emptyTitle={emptyTitle}
-      />
+      <TaskList key={field} tasks={tasks} emptyTitle={emptyTitle} />
       <FloatingAddButton label="Add task" onPress={() => navigation.navigate('TaskForm', {})} />
     </Screen>
   );

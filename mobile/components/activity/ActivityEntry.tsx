@@ -81,11 +81,9 @@ export function TimelineEntry({ activity, now, isLast }: ActivityProps & { isLas
 }
 
 /** An entry in the company's feed. It opens its account. */
-export function ActivityCard({ activityId, now }: { activityId: string; now: number }) {
+export function ActivityCard({ activity, now }: ActivityProps) {
   const navigation = useAppNavigation();
-  const activity = useRow('activity', activityId);
-  const account = useRow('account', activity?.accountId);
-  if (!activity) return null;
+  const account = useRow('account', activity.accountId);
   return (
     <Card onPress={() => navigation.navigate('AccountDetail', { id: activity.accountId })}>
       <HStack gap="md" isTopAligned>

@@ -1,15 +1,18 @@
 import {
   normalizeSearchText,
-  packId,
   parseSearchTerms,
   type Account,
   type Entity,
   type Row,
 } from '@lotline/core';
+import type { LazyRow } from './lazyRow';
+
+const CONTACT_FIELDS = ['firstName', 'lastName', 'email', 'phone', 'mobile'] as const;
+
+type AccountList = readonly LazyRow<Account>[];
 
 interface SearchSource {
-  listRows<E extends Entity>(entity: E): readonly Row<E>[];
-  listChildren<E extends Entity>(entity: E, parentId: string): readonly Row<E>[];
+  listLazyRows<E extends Entity>(entity: E, parentId?: string): readonly LazyRow<Row<E>>[];
 }
 
 /** Searches accounts by their own text and by that of their contacts and jobsites. */
@@ -17,22 +20,21 @@ export class AccountSearch {
   private readonly searchTextsByPackedId = new Map<string, string>();
   /** In the order of the account list. Undefined after a change. */
   private orderedSearchTexts: string[] | undefined;
-  private lastResult: { query: string; accounts: readonly Account[] } | undefined;
+  private lastResult: { query: string; accounts: AccountList } | undefined;
 
   constructor(private readonly source: SearchSource) {}
 
-  /** Call when the account, or a row of `entity` that belongs to it, changes. */
-  invalidateAccount(entity: Entity, packedAccountId: string): void {
+  invalidateRow(entity: Entity, row: LazyRow): void {
     if (entity !== 'account' && entity !== 'contact' && entity !== 'jobsite') return;
-    this.searchTextsByPackedId.delete(packedAccountId);
+    this.searchTextsByPackedId.delete(row.packedParentId ?? row.packedId);
     this.orderedSearchTexts = undefined;
     this.lastResult = undefined;
   }
 
   /** Returns the same array until `query` or the searched rows change. */
-  findAccounts(query: string): readonly Account[] {
+  findAccounts(query: string): AccountList {
     // Read first, because reading replays the queue, which can invalidate `lastResult`.
-    const accounts = this.source.listRows('account');
+    const accounts = this.source.listLazyRows('account');
     if (this.lastResult?.query !== query) {
       this.lastResult = { query, accounts: this.scanAccounts(accounts, query) };
     }
@@ -40,14 +42,14 @@ export class AccountSearch {
   }
 
   /** Builds the account's search text unless it is cached. */
-  getSearchText(account: Account): string {
-    const packedId = packId(account.id);
-    const searchText = this.searchTextsByPackedId.get(packedId) ?? this.buildSearchText(account);
-    this.searchTextsByPackedId.set(packedId, searchText);
+  getSearchText(account: LazyRow<Account>): string {
+    const searchText =
+      this.searchTextsByPackedId.get(account.packedId) ?? this.buildSearchText(account.decodeRow());
+    this.searchTextsByPackedId.set(account.packedId, searchText);
     return searchText;
   }
 
-  private scanAccounts(accounts: readonly Account[], query: string): readonly Account[] {
+  private scanAccounts(accounts: AccountList, query: string): AccountList {
     const [firstTerm, ...otherTerms] = parseSearchTerms(query);
     if (!firstTerm) return accounts;
 
@@ -64,14 +66,12 @@ export class AccountSearch {
 
   private buildSearchText({ id, name, address }: Account): string {
     const values: (string | null | undefined)[] = [name, address?.line1, address?.city];
-    for (const { firstName, lastName, email, phone, mobile } of this.source.listChildren(
-      'contact',
-      id,
-    )) {
-      values.push(firstName, lastName, email, phone, mobile);
+    for (const contact of this.source.listLazyRows('contact', id)) {
+      values.push(...CONTACT_FIELDS.map((field) => contact.readField(field)));
     }
-    for (const jobsite of this.source.listChildren('jobsite', id)) {
-      values.push(jobsite.label, jobsite.address?.line1, jobsite.address?.city);
+    for (const jobsite of this.source.listLazyRows('jobsite', id)) {
+      const jobsiteAddress = jobsite.readField('address');
+      values.push(jobsite.readField('label'), jobsiteAddress?.line1, jobsiteAddress?.city);
     }
     return normalizeSearchText(values.filter(Boolean).join('\n'));
   }

@@ -34,19 +34,18 @@ test('listing an account’s rows decodes no other account’s', () => {
   expect(decodeRow.mock.calls).toEqual([[2]]);
 });
 
-test('listing entries decodes no row', () => {
+test('sorting a list decodes no row', () => {
   const batch = buildBatch();
   const decodeRow = vi.spyOn(batch, 'decodeRow');
-  createReplica(batch).listEntries('activity');
+  createReplica(batch).listLazyRows('activity');
   expect(decodeRow).not.toHaveBeenCalled();
 });
 
-test('entries name encoded and plain rows in one order', () => {
+test('encoded and plain rows sort together', () => {
   const replica = createReplica(buildBatch(), [
     { id: buildId('4'), occurredAt: 12, body: 'Plain' },
   ]);
-  const rows = replica.listEntries('activity').map(({ id }) => replica.findRow('activity', id));
-  expect(listBodies(rows)).toEqual(['Newest', 'Middle', 'Plain', 'Oldest']);
+  expect(listBodies(replica.listRows('activity'))).toEqual(['Newest', 'Middle', 'Plain', 'Oldest']);
 });
 
 test('a decoded row keeps its identity', () => {

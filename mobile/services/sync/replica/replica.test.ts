@@ -57,7 +57,8 @@ describe('account search', () => {
     ['  ', ['obrien', 'pena']],
     ['pena lawn', []],
   ])('%j finds %j', ([query, expectedIds]) => {
-    expect(listIds(createReplica(rows).accountSearch.findAccounts(query))).toEqual(expectedIds);
+    const accounts = createReplica(rows).accountSearch.findAccounts(query);
+    expect(accounts.map((account) => account.readField('id'))).toEqual(expectedIds);
   });
 
   test('a deleted contact no longer matches', () => {

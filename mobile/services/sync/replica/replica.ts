@@ -16,7 +16,8 @@ import {
   type RowsByEntity,
 } from '@lotline/core';
 import { AccountSearch } from './accountSearch';
-import type { ListEntry } from './sortedList';
+import type { LazyRow } from './lazyRow';
+import { EMPTY_LIST } from './sortedList';
 import { Table } from './table';
 
 /**
@@ -26,15 +27,13 @@ import { Table } from './table';
 export class Replica implements RowReader {
   readonly accountSearch: AccountSearch = new AccountSearch(this);
   private readonly tables = mapEntities(
-    (entity) =>
-      new Table(entity, (packedId, packedParentId) =>
-        this.accountSearch.invalidateAccount(entity, packedParentId ?? packedId),
-      ),
+    (entity) => new Table(entity, (row) => this.accountSearch.invalidateRow(entity, row)),
   );
   /** Reads the tables as they are, without replaying the queue. */
   private readonly tableReader: RowReader = {
     findRow: (entity, id) => this.tables[entity].findRow(id),
-    listChildren: (entity, parentId) => this.tables[entity].listChildren(parentId),
+    listChildren: (entity, parentId) =>
+      this.tables[entity].findChildList(parentId)?.listRows() ?? [],
   };
   private replayedChanges: Change[] = [];
 
@@ -51,13 +50,16 @@ export class Replica implements RowReader {
     return this.getReplayedTable(entity).getFullList().listRows() as readonly Row<E>[];
   }
 
-  /** The order of `listRows`, for a list that is too long to decode whole. */
-  listEntries(entity: Entity): readonly ListEntry[] {
-    return this.getReplayedTable(entity).getFullList().listEntries();
+  listChildren<E extends Entity>(entity: E, parentId: string): readonly Row<E>[] {
+    const list = this.getReplayedTable(entity).findChildList(parentId);
+    return (list?.listRows() ?? EMPTY_LIST) as readonly Row<E>[];
   }
 
-  listChildren<E extends Entity>(entity: E, parentId: string): readonly Row<E>[] {
-    return this.getReplayedTable(entity).listChildren(parentId) as readonly Row<E>[];
+  /** Like `listRows`, or with `parentId` like `listChildren`, but decodes no row. */
+  listLazyRows<E extends Entity>(entity: E, parentId?: string): readonly LazyRow<Row<E>>[] {
+    const table = this.getReplayedTable(entity);
+    const list = parentId ? table.findChildList(parentId) : table.getFullList();
+    return (list?.listLazyRows() ?? EMPTY_LIST) as readonly LazyRow<Row<E>>[];
   }
 
   isPending(entity: Entity, id: string): boolean {
@@ -106,8 +108,7 @@ export class Replica implements RowReader {
   markRowsUnconfirmed(): void {
     this.rollBackQueue();
     for (const table of Object.values(this.tables)) {
-      for (const row of table.listStoredRows())
-        table.writeRow(row.id, { ...row, syncedAt: NEVER_SYNCED });
+      for (const row of table.listStoredRows()) table.writeRow({ ...row, syncedAt: NEVER_SYNCED });
     }
   }
 
@@ -115,7 +116,7 @@ export class Replica implements RowReader {
     this.rollBackQueue();
     for (const table of Object.values(this.tables)) {
       for (const row of table.listStoredRows()) {
-        if (row.syncedAt === NEVER_SYNCED) table.writeRow(row.id, undefined);
+        if (row.syncedAt === NEVER_SYNCED) table.removeRow(row.id);
       }
     }
   }

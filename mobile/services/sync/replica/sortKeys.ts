@@ -1,33 +1,39 @@
-import { foldText, type Entity, type Row } from '@lotline/core';
-import type { SortKey } from './sortedList';
+import { foldText, type AnyRow, type Entity, type Row } from '@lotline/core';
+import type { LazyRow } from './lazyRow';
+
+export type SortKey = string | number;
 
 // Greater than every valid timestamp, and small enough that sums of it are exact.
 const AFTER_ALL_TIMESTAMPS = 1e15;
 
-type FieldReader<R> = <Field extends keyof R>(field: Field) => R[Field];
+interface SortOrder<R extends AnyRow> {
+  getSortKey(row: LazyRow<R>): SortKey;
+}
 
-const sortKeyGetters: { [E in Entity]: (readField: FieldReader<Row<E>>) => SortKey } = {
-  member: (readField) => foldText(readField('displayName')),
-  account: (readField) => foldText(readField('name')),
-  contact(readField) {
-    const name = `${readField('firstName')} ${readField('lastName') ?? ''}`;
-    return foldText(`${readField('isPrimary') ? 0 : 1} ${name}`);
+const sortOrders: { [E in Entity]: SortOrder<Row<E>> } = {
+  member: { getSortKey: (member) => foldText(member.readField('displayName')) },
+  account: { getSortKey: (account) => foldText(account.readField('name')) },
+  contact: {
+    getSortKey(contact) {
+      const name = `${contact.readField('firstName')} ${contact.readField('lastName') ?? ''}`;
+      return foldText(`${contact.readField('isPrimary') ? 0 : 1} ${name}`);
+    },
   },
-  jobsite: (readField) => foldText(readField('label')),
+  jobsite: { getSortKey: (jobsite) => foldText(jobsite.readField('label')) },
   // Open tasks by due date, then undated tasks, then done tasks with the latest first.
-  task(readField) {
-    const completedAt = readField('completedAt');
-    if (completedAt != null) return 3 * AFTER_ALL_TIMESTAMPS - completedAt;
-    return readField('dueAt') ?? AFTER_ALL_TIMESTAMPS + readField('createdAt');
+  task: {
+    getSortKey(task) {
+      const completedAt = task.readField('completedAt');
+      if (completedAt != null) return 3 * AFTER_ALL_TIMESTAMPS - completedAt;
+      return task.readField('dueAt') ?? AFTER_ALL_TIMESTAMPS + task.readField('createdAt');
+    },
   },
-  attachment: (readField) => -readField('createdAt'),
-  activity: (readField) => -readField('occurredAt'),
-  taskComment: (readField) => -readField('createdAt'),
+  attachment: { getSortKey: (attachment) => -attachment.readField('createdAt') },
+  activity: { getSortKey: (activity) => -activity.readField('occurredAt') },
+  taskComment: { getSortKey: (comment) => -comment.readField('createdAt') },
 };
 
-export function getSortKey<E extends Entity>(
-  entity: E,
-  readField: (field: string) => unknown,
-): SortKey {
-  return sortKeyGetters[entity](readField as FieldReader<Row<E>>);
+export function getSortKey(entity: Entity, row: LazyRow): SortKey {
+  const sortOrder: SortOrder<AnyRow> = sortOrders[entity];
+  return sortOrder.getSortKey(row);
 }

@@ -1,21 +1,21 @@
-import type { AnyRow } from '@lotline/core';
-import type { RowMap } from './rowMap';
+import type { AnyRow, Entity } from '@lotline/core';
+import type { LazyRow } from './lazyRow';
+import { getSortKey, type SortKey } from './sortKeys';
 
-export type SortKey = string | number;
-
-export interface ListEntry {
-  /** Packed. `findRow` accepts either form. */
-  id: string;
+interface Entry {
   sortKey: SortKey;
+  row: LazyRow;
 }
 
-function compareEntries(left: ListEntry, right: ListEntry): number {
-  if (left.sortKey === right.sortKey) return left.id < right.id ? -1 : 1;
+export const EMPTY_LIST: readonly never[] = [];
+
+function compareEntries(left: Entry, right: Entry): number {
+  if (left.sortKey === right.sortKey) return left.row.packedId < right.row.packedId ? -1 : 1;
   return left.sortKey < right.sortKey ? -1 : 1;
 }
 
-function mergeSortedEntries(left: ListEntry[], right: ListEntry[]): ListEntry[] {
-  const merged: ListEntry[] = [];
+function mergeSortedEntries(left: Entry[], right: Entry[]): Entry[] {
+  const merged: Entry[] = [];
   let rightIndex = 0;
   for (const leftEntry of left) {
     let rightEntry = right[rightIndex];
@@ -29,48 +29,47 @@ function mergeSortedEntries(left: ListEntry[], right: ListEntry[]): ListEntry[] 
 }
 
 /**
- * Keeps some of a table's rows sorted. A write takes constant time. A read merges only the changed
- * rows, and returns the same array until the list changes again.
+ * Keeps the live versions of its rows sorted. A write takes constant time. A read merges only the
+ * added rows, and returns the same array until the list changes again.
  */
 export class SortedList {
-  private entries: readonly ListEntry[] = [];
+  private entries: readonly Entry[] = EMPTY_LIST;
+  private lazyRows: readonly LazyRow[] | undefined;
   private rows: readonly AnyRow[] | undefined;
-  /** The rows that entered, left or changed since `entries` was built. */
-  private readonly changedIds: Set<string>;
 
-  /** `findSortKey` returns undefined for a row that does not belong in the list. */
   constructor(
-    private readonly rowMap: RowMap,
-    candidateIds: string[],
-    private readonly findSortKey: (packedId: string) => SortKey | undefined,
-  ) {
-    this.changedIds = new Set(candidateIds);
+    private readonly entity: Entity,
+    private addedRows: LazyRow[] = [],
+  ) {}
+
+  addRow(row: LazyRow): void {
+    this.addedRows.push(row);
+    this.invalidateList();
   }
 
-  invalidateRow(packedId: string): void {
-    this.changedIds.add(packedId);
+  /** Call when one of the list's rows is replaced. */
+  invalidateList(): void {
+    this.lazyRows = undefined;
     this.rows = undefined;
   }
 
-  /** Unlike `listRows`, decodes no row. */
-  listEntries(): readonly ListEntry[] {
-    if (this.changedIds.size > 0) this.mergeChanges();
-    return this.entries;
+  listLazyRows(): readonly LazyRow[] {
+    this.lazyRows ??= this.refreshEntries().map(({ row }) => row);
+    return this.lazyRows;
   }
 
   listRows(): readonly AnyRow[] {
-    this.rows ??= this.rowMap.listRows(this.listEntries().map(({ id }) => id));
+    this.rows ??= this.listLazyRows().map((row) => row.decodeRow());
     return this.rows;
   }
 
-  private mergeChanges(): void {
-    const changedEntries: ListEntry[] = [];
-    this.changedIds.forEach((packedId) => {
-      const sortKey = this.findSortKey(packedId);
-      if (sortKey !== undefined) changedEntries.push({ id: packedId, sortKey });
-    });
-    const unchangedEntries = this.entries.filter(({ id }) => !this.changedIds.has(id));
-    this.entries = mergeSortedEntries(unchangedEntries, changedEntries.sort(compareEntries));
-    this.changedIds.clear();
+  private refreshEntries(): readonly Entry[] {
+    const keptEntries = this.entries.filter(({ row }) => !row.isReplaced);
+    const addedEntries = this.addedRows
+      .filter((row) => !row.isReplaced && row.readField('deletedAt') == null)
+      .map((row) => ({ sortKey: getSortKey(this.entity, row), row }));
+    this.addedRows = [];
+    this.entries = mergeSortedEntries(keptEntries, addedEntries.sort(compareEntries));
+    return this.entries;
   }
 }
