@@ -16,9 +16,12 @@ export const timestampSchema = z.iso
   .refine((time) => time >= 0 && time <= MAX_TIMESTAMP, 'Enter a date from 1970 to 9999');
 
 export function createTextSchema(label: string, maxLength: number, typeMessage?: string) {
+  // Built on demand, because formatting a number loads locale data, which would delay every start.
+  const getLengthMessage = () =>
+    `${label} can hold up to ${maxLength.toLocaleString('en-US')} characters`;
   return z
     .string(typeMessage ?? `${label} must be text`)
-    .max(maxLength, `${label} can hold up to ${maxLength.toLocaleString('en-US')} characters`)
+    .max(maxLength, { error: getLengthMessage })
     .refine(
       (text) => !UNSTORABLE_CHARACTER.test(text),
       `${label} has a character that can’t be saved`,

@@ -17,12 +17,15 @@ export function unpackId(packedId: string): string {
   ].join('-');
 }
 
+/** Consecutive equal ids share one string. */
 export function splitPackedIds(text: string): (string | undefined)[] {
   const packedIds: (string | undefined)[] = [];
-  for (let offset = 0; offset < text.length;) {
-    const isNull = text[offset] === NULL_ID_MARKER;
-    packedIds.push(isNull ? undefined : text.slice(offset, offset + PACKED_ID_LENGTH));
-    offset += isNull ? 1 : PACKED_ID_LENGTH;
+  let packedId: string | undefined;
+  for (let offset = 0; offset < text.length; offset += (packedId ?? NULL_ID_MARKER).length) {
+    if (text[offset] === NULL_ID_MARKER) packedId = undefined;
+    else if (!packedId || !text.startsWith(packedId, offset))
+      packedId = text.slice(offset, offset + PACKED_ID_LENGTH);
+    packedIds.push(packedId);
   }
   return packedIds;
 }

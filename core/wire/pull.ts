@@ -7,6 +7,9 @@ import type { Entity } from '../schemas/rows';
 import { columnBatchSchema, type BatchesByEntity } from './columns';
 import { anyRowSchema } from './sync';
 
+/** Compressors and proxies know this type, and not `application/x-ndjson`. */
+export const COLUMNAR_PAGE_TYPE = 'text/plain';
+
 /** A row's key is the hexadecimal digits of its parent's id, or else its own, and then of its id. */
 export const ROW_KEY_LENGTH = 64;
 const rowKeyPrefixSchema = z.hex().min(1).max(ROW_KEY_LENGTH).toLowerCase();

@@ -34,9 +34,7 @@ export function encodePlainPage(page: Page) {
 /** Each batch has a line of its own, so that a device can store it without serializing it again. */
 export function encodeColumnarPage(page: Page): string {
   const batches = listBatches(page);
-  // With `rows`, a header that no line follows is also a valid plain page.
   const header = {
-    rows: {},
     ...buildEnvelope(page),
     entities: batches.map(({ entity }) => entity),
   };

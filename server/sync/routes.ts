@@ -1,5 +1,6 @@
 import {
   changesRequestSchema,
+  COLUMNAR_PAGE_TYPE,
   EPOCH_CHANGED_CODE,
   historyQuerySchema,
   MAX_CHANGES_PER_REQUEST,
@@ -30,8 +31,7 @@ export function createSyncRouter({ database, startFilePurge }: SyncDependencies)
     const query = parseInput(syncQuerySchema, request.query);
     const page = await readPage(companyId, query);
     if (query.format === 'rows') response.json(encodePlainPage(page));
-    // Compressors and proxies know this type, and not `application/x-ndjson`.
-    else response.type('text').send(encodeColumnarPage(page));
+    else response.type(COLUMNAR_PAGE_TYPE).send(encodeColumnarPage(page));
   });
 
   router.post('/changes', async (request, response) => {

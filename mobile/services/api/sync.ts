@@ -1,5 +1,6 @@
 import {
   changesResponseSchema,
+  COLUMNAR_PAGE_TYPE,
   encodeChange,
   encodeTimestamp,
   historyResponseSchema,
@@ -10,6 +11,9 @@ import {
   type SyncPage,
   type SyncQuery,
 } from '@lotline/core';
+import type { AxiosResponseHeaders } from 'axios';
+import { z } from 'zod';
+import { parseJson } from '@/utils/parseJson';
 import type { HttpClient } from './httpClient';
 
 export type PageRequest = Omit<SyncQuery, 'format' | 'entities'> & { entities?: Entity[] };
@@ -23,6 +27,12 @@ export interface SyncBackend {
   ): Promise<{ results: ChangeResult[]; epoch?: string }>;
 }
 
+/** A columnar page stays text. A plain page or an error is JSON. */
+function readPageBody(text: string, headers: AxiosResponseHeaders): unknown {
+  const isColumnar = String(headers['content-type']).startsWith(COLUMNAR_PAGE_TYPE);
+  return isColumnar ? text : parseJson(z.unknown(), text);
+}
+
 export function createSyncBackend(client: HttpClient): SyncBackend {
   return {
     fetchPage({ since, entities, ...paging }, signal) {
@@ -32,8 +42,12 @@ export function createSyncBackend(client: HttpClient): SyncBackend {
         entities: entities?.join(','),
         format: 'columns',
       };
-      // axios returns a body of several JSON lines as text.
-      return client.requestJson(syncResponseSchema, { url: '/sync', params, signal });
+      return client.requestJson(syncResponseSchema, {
+        url: '/sync',
+        params,
+        signal,
+        transformResponse: readPageBody,
+      });
     },
     sendChanges(changes, epoch) {
       const data = { changes: changes.map(encodeChange), epoch };
