@@ -1,8 +1,7 @@
-import { mapValues, memoize, range } from 'es-toolkit';
-import { z } from 'zod';
+import { memoize, range } from 'es-toolkit';
 import type { AnyRow, Entity, FieldValues } from '../schemas/rows';
 import { isTimestampField } from './encoding';
-import { splitPackedIds, unpackId } from './packedIds';
+import { PACKED_ID_LENGTH, splitPackedIds, unpackId } from './packedIds';
 
 /** One field's values for every row. A column of ids is one string of packed ids. */
 type Column = unknown[] | string;
@@ -19,27 +18,43 @@ export function getBaseTimestampField(field: string): string | undefined {
   return field === 'createdAt' ? 'updatedAt' : 'createdAt';
 }
 
-/** Rows of one entity in the columnar format. Nothing is decoded until it is read. */
+/**
+ * Rows of one entity in the columnar format, which has one line of `<field>:<JSON>` for each field.
+ * A line is parsed, and a cell decoded, only when it is read.
+ */
 export class ColumnBatch {
   readonly length: number;
-  private readonly cellReaders: Record<string, CellReader>;
+  private readonly unparsedColumns = new Map<string, string>();
+  private readonly columns = new Map<string, Column>();
+  private readonly cellReaders: Record<string, CellReader> = {};
   /** Its copies share a shape, which is faster than adding fields one at a time. */
   private readonly emptyRow: FieldValues;
 
-  constructor(private readonly columns: Record<string, Column>) {
-    this.length = columns.syncedAt?.length ?? 0;
-    this.cellReaders = mapValues(columns, (_column, field) => this.createCellReader(field));
-    this.emptyRow = mapValues(columns, () => undefined);
+  constructor(text: string) {
+    for (const line of text.split('\n')) {
+      const colonIndex = line.indexOf(':');
+      this.unparsedColumns.set(line.slice(0, colonIndex), line.slice(colonIndex + 1));
+    }
+    this.emptyRow = Object.fromEntries(
+      Array.from(this.unparsedColumns.keys(), (field) => [field, undefined]),
+    );
+    this.length = this.getColumn('id').length / PACKED_ID_LENGTH;
+  }
+
+  /** Parses every line now, and throws if one is damaged. */
+  parseColumns(): this {
+    for (const field of this.unparsedColumns.keys()) this.getColumn(field);
+    return this;
   }
 
   listPackedIds(field: string): (string | undefined)[] {
-    const column = this.columns[field];
+    const column = this.getColumn(field);
     return typeof column === 'string' ? splitPackedIds(column) : [];
   }
 
   /** Returns undefined for a null. */
   readCell(rowIndex: number, field: string): unknown {
-    return this.cellReaders[field]?.(rowIndex);
+    return (this.cellReaders[field] ??= this.createCellReader(field))(rowIndex);
   }
 
   decodeRow(rowIndex: number): AnyRow {
@@ -48,8 +63,16 @@ export class ColumnBatch {
     return row as AnyRow;
   }
 
+  /** A field without a line is null in every row. */
+  private getColumn(field: string): Column {
+    const json = this.unparsedColumns.get(field);
+    if (json !== undefined) this.columns.set(field, JSON.parse(json) as Column);
+    this.unparsedColumns.delete(field);
+    return this.columns.get(field) ?? [];
+  }
+
   private createCellReader(field: string): CellReader {
-    const column = this.columns[field] ?? [];
+    const column = this.getColumn(field);
     if (typeof column === 'string') return this.createIdReader(field);
     const baseField = getBaseTimestampField(field);
     if (!baseField) return (rowIndex) => column[rowIndex] ?? undefined;
@@ -61,11 +84,11 @@ export class ColumnBatch {
   }
 
   private createIdReader(field: string): CellReader {
+    const packedIds = this.listPackedIds(field);
     // References repeat, and rows that share one string take less memory.
     const getId = field === 'id' ? unpackId : memoize(unpackId);
-    let packedIds: (string | undefined)[] | undefined;
     return (rowIndex) => {
-      const packedId = (packedIds ??= this.listPackedIds(field))[rowIndex];
+      const packedId = packedIds[rowIndex];
       return packedId && getId(packedId);
     };
   }
@@ -77,10 +100,3 @@ export type BatchesByEntity = Partial<Record<Entity, RowBatch>>;
 export function decodeRows(batch: RowBatch = []): AnyRow[] {
   return Array.isArray(batch) ? batch : range(batch.length).map((index) => batch.decodeRow(index));
 }
-
-// `z.array` would copy every cell.
-const columnSchema = z.custom<Column>((value) => typeof value === 'string' || Array.isArray(value));
-
-export const columnBatchSchema = z
-  .record(z.string(), columnSchema)
-  .transform((columns) => new ColumnBatch(columns));

@@ -1,6 +1,6 @@
 /** Stands for a null in a string of packed ids. */
 export const NULL_ID_MARKER = '-';
-const PACKED_ID_LENGTH = 32;
+export const PACKED_ID_LENGTH = 32;
 
 /** A packed id is a UUID without its hyphens. */
 export function packId(id: string): string {

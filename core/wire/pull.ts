@@ -1,14 +1,16 @@
-import { attempt, intersection } from 'es-toolkit';
+import { attempt, intersection, mapValues, zipObject } from 'es-toolkit';
 import { z } from 'zod';
 import { ENTITIES, mapEntities, SYNC_KEYS } from '../entities';
 import { DEFAULT_PAGE_BYTES, MAX_PAGE_BYTES, MIN_PAGE_BYTES } from '../limits';
 import { timestampSchema } from '../schemas/primitives';
 import type { Entity } from '../schemas/rows';
-import { columnBatchSchema, type BatchesByEntity } from './columns';
+import { ColumnBatch, type BatchesByEntity } from './columns';
 import { anyRowSchema } from './sync';
 
 /** Compressors and proxies know this type, and not `application/x-ndjson`. */
 export const COLUMNAR_PAGE_TYPE = 'text/plain';
+/** Ends the header of a columnar page, and each of its batches. */
+export const SECTION_TERMINATOR = '\n\n';
 
 /** A row's key is the hexadecimal digits of its parent's id, or else its own, and then of its id. */
 export const ROW_KEY_LENGTH = 64;
@@ -57,7 +59,7 @@ export const syncEnvelopeSchema = z.object({
 
 export interface SyncPage extends z.output<typeof syncEnvelopeSchema> {
   rows: BatchesByEntity;
-  /** The JSON that each `ColumnBatch` in `rows` was parsed from. */
+  /** The text that each `ColumnBatch` in `rows` was created from. */
   batchTexts?: Partial<Record<Entity, string>>;
 }
 
@@ -70,16 +72,13 @@ const plainPageSchema = syncEnvelopeSchema
 
 const columnarHeaderSchema = syncEnvelopeSchema.extend({ entities: z.array(z.enum(ENTITIES)) });
 
-/** The first line is the header. One line of columns follows for each of its `entities`. */
+/** The header comes first, then one batch for each of its `entities`. */
 function parseColumnarPage(text: string): SyncPage {
-  const [headerLine = '', ...lines] = text.split('\n');
-  const { entities, ...envelope } = columnarHeaderSchema.parse(JSON.parse(headerLine));
-  const rows: BatchesByEntity = {};
-  const batchTexts: SyncPage['batchTexts'] = {};
-  entities.forEach((entity, index) => {
-    batchTexts[entity] = lines[index] ?? '';
-    rows[entity] = columnBatchSchema.parse(JSON.parse(batchTexts[entity]));
-  });
+  const [headerText = '', ...sections] = text.split(SECTION_TERMINATOR).slice(0, -1);
+  const { entities, ...envelope } = columnarHeaderSchema.parse(JSON.parse(headerText));
+  if (sections.length !== entities.length) throw new Error('The page is truncated');
+  const batchTexts = zipObject(entities, sections);
+  const rows = mapValues(batchTexts, (batchText) => new ColumnBatch(batchText));
   return { ...envelope, rows, batchTexts };
 }
 

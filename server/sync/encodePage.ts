@@ -1,9 +1,10 @@
 import {
-  columnBatchSchema,
+  ColumnBatch,
   decodeRows,
   encodeRow,
   encodeTimestamp,
   ENTITIES,
+  SECTION_TERMINATOR,
   SYNC_KEYS,
   type FieldValues,
 } from '@lotline/core';
@@ -25,20 +26,18 @@ function listBatches({ batchTexts }: Page) {
 export function encodePlainPage(page: Page) {
   const rows: Record<string, FieldValues[]> = {};
   for (const { entity, text } of listBatches(page)) {
-    const batch = columnBatchSchema.parse(JSON.parse(text));
+    const batch = new ColumnBatch(text);
     rows[SYNC_KEYS[entity]] = decodeRows(batch).map((row) => encodeRow(entity, row));
   }
   return { rows, ...buildEnvelope(page) };
 }
 
-/** Each batch has a line of its own, so that a device can store it without serializing it again. */
+/** Each batch is a section of its own, so that a device can store it without serializing it again. */
 export function encodeColumnarPage(page: Page): string {
   const batches = listBatches(page);
   const header = {
     ...buildEnvelope(page),
     entities: batches.map(({ entity }) => entity),
   };
-  // A `json` column keeps the whitespace that it was written with.
-  const lines = batches.map(({ text }) => text.replaceAll('\n', ''));
-  return [JSON.stringify(header), ...lines].join('\n');
+  return [JSON.stringify(header), ...batches.map(({ text }) => text), ''].join(SECTION_TERMINATOR);
 }

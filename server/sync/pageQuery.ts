@@ -2,7 +2,7 @@ import { ENTITIES, listRowFields, type Entity } from '@lotline/core';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { companyClocks } from '../db/schema/companies';
-import { buildColumnsJson } from './columnsJson';
+import { buildBatchText } from './batchText';
 import { clockSelection } from './companyClock';
 import { entityTables, getEntityColumn } from './entityTables';
 import type { PageOrder } from './pageOrder';
@@ -55,11 +55,11 @@ function buildPageEndQuery(entities: Entity[], order: PageOrder): SQL {
     order by ${order.aliases} limit 1`;
 }
 
-/** Selects the JSON text of the entity's columns, or null if the page has none of its rows. */
-function buildColumnsQuery(entity: Entity, order: PageOrder): SQL<string | null> {
+/** Selects the text of the entity's batch, or null if the page has none of its rows. */
+function buildBatchQuery(entity: Entity, order: PageOrder): SQL<string | null> {
   const to = sql`coalesce(page_end.position, ${parameters.to})`;
   return sql`(
-    select ${buildColumnsJson(entity)}::text
+    select ${buildBatchText(entity)}
     from ${buildRangeQuery(entity, order, sql`*`, to)} as ${entityTables[entity]}
     having count(*) > 0)`;
 }
@@ -67,7 +67,7 @@ function buildColumnsQuery(entity: Entity, order: PageOrder): SQL<string | null>
 /** One statement, and so one snapshot. PostgreSQL builds the JSON, and the server forwards it. */
 export function preparePageQuery(database: Database, entities: Entity[], order: PageOrder) {
   const batchTexts = Object.fromEntries(
-    entities.map((entity) => [entity, buildColumnsQuery(entity, order)]),
+    entities.map((entity) => [entity, buildBatchQuery(entity, order)]),
   );
   return database
     .select({

@@ -5,7 +5,7 @@ import { ROW_KEY_ORDER, SYNCED_AT_ORDER, type PageOrder } from './pageOrder';
 import { prepareClockQuery, preparePageQuery } from './pageQuery';
 
 export interface Page extends Pick<SyncPage, 'next' | 'nextKey' | 'hasMore' | 'epoch'> {
-  /** The JSON of each entity's columns. */
+  /** Each entity's rows, in the columnar format. */
   batchTexts: Partial<Record<Entity, string | null>>;
   lastSyncedAt: number;
   databaseTime: number;

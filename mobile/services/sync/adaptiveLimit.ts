@@ -25,6 +25,11 @@ export class AdaptiveLimit {
     if (durationMs < FAST_RESPONSE_MS) this.setValue(this.value * 2);
   }
 
+  /** Extrapolates from a small request, so that a slow link is found without a timeout. */
+  recordProbe(durationMs: number, requestSize: number): void {
+    this.setValue(requestSize * Math.max((2 * FAST_RESPONSE_MS) / durationMs, 1));
+  }
+
   private setValue(value: number): void {
     this.value = clamp(Math.floor(value), this.minimum, this.maximum);
   }

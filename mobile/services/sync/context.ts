@@ -1,8 +1,15 @@
-import { findLiveRow, MAX_CHANGES_PER_REQUEST, MIN_PAGE_BYTES, type Author } from '@lotline/core';
+import {
+  findLiveRow,
+  MAX_CHANGES_PER_REQUEST,
+  MAX_PAGE_BYTES,
+  MIN_PAGE_BYTES,
+  type Author,
+} from '@lotline/core';
 import { Mutex } from 'es-toolkit';
 import type { SyncBackend } from '@/services/api/sync';
 import type { Clock, DeviceEvents } from '@/services/device/ports';
 import { AdaptiveLimit } from './adaptiveLimit';
+import { PARALLEL_RANGE_COUNT } from './pullQueries';
 import { Replica } from './replica/replica';
 import { ChangeQueue } from './storage/changeQueue';
 import { createNoticeList } from './storage/notices';
@@ -10,8 +17,6 @@ import { RowCache } from './storage/rowCache';
 import type { ScopedStorage } from './storage/scopedStorage';
 import { ServerClock } from './storage/serverClock';
 import { createSyncStore, type SyncState } from './store';
-
-const MAX_PULL_WINDOW_BYTES = 2 * 1024 * 1024;
 
 export interface EngineDependencies {
   member: Author;
@@ -38,7 +43,7 @@ export function createSyncContext(dependencies: EngineDependencies) {
     saveMutex: new Mutex(),
     batchSize: new AdaptiveLimit(1, MAX_CHANGES_PER_REQUEST),
     /** The total size of the pages that are requested at one time. */
-    pullWindowBytes: new AdaptiveLimit(MIN_PAGE_BYTES, MAX_PULL_WINDOW_BYTES),
+    pullWindowBytes: new AdaptiveLimit(MIN_PAGE_BYTES, PARALLEL_RANGE_COUNT * MAX_PAGE_BYTES),
   };
 }
 

@@ -1,4 +1,4 @@
-import type { SyncPage } from '@lotline/core';
+import { MAX_PAGE_BYTES, type SyncPage } from '@lotline/core';
 import { clamp, noop } from 'es-toolkit';
 import type { PageRequest } from '@/services/api/sync';
 import type { SyncContext } from './context';
@@ -6,8 +6,7 @@ import { isWholeKeyRange, listFollowingQueries, type PullQuery } from './pullQue
 import type { ClockSample } from './storage/serverClock';
 
 const MAX_REQUEST_LATENCY_MS = 500;
-const FULL_PAGE_BYTES = 512 * 1024;
-/** Smaller, because the rest of its range is not requested until it arrives. */
+/** Small, because the rest of its range waits for it, and its duration sizes the later pages. */
 const FIRST_PAGE_BYTES = 128 * 1024;
 
 type TimedPage = SyncPage & { clockSample: ClockSample };
@@ -21,7 +20,8 @@ async function fetchTimedPage(
   try {
     const page = await backend.fetchPage(request, signal);
     const durationMs = clock.getTime() - startTime;
-    pullWindowBytes.recordSuccess(durationMs);
+    if (isWholeKeyRange(request)) pullWindowBytes.recordProbe(durationMs, request.pageBytes);
+    else pullWindowBytes.recordSuccess(durationMs);
     // The server reads its clock before the download, which takes most of a slow request's time.
     const deviceTime = startTime + clamp(durationMs / 2, 0, MAX_REQUEST_LATENCY_MS);
     return { ...page, clockSample: { serverTime: page.serverTime, deviceTime } };
@@ -46,10 +46,10 @@ export async function* fetchPages(
   function startRequests(candidates: PullQuery[]) {
     const windowBytes = context.pullWindowBytes.value;
     for (const query of candidates) {
-      if (requests.has(query) || requests.size >= windowBytes / FULL_PAGE_BYTES) continue;
+      if (requests.has(query) || requests.size >= windowBytes / MAX_PAGE_BYTES) continue;
       const pageBytes = Math.min(
         windowBytes,
-        isWholeKeyRange(query) ? FIRST_PAGE_BYTES : FULL_PAGE_BYTES,
+        isWholeKeyRange(query) ? FIRST_PAGE_BYTES : MAX_PAGE_BYTES,
       );
       const request = fetchTimedPage(context, { ...query, pageBytes }, abortController.signal).then(
         (page) => ({ query, page }),

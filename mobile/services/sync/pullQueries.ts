@@ -17,7 +17,7 @@ export const FIRST_SYNC_QUERIES: PullQuery[] = [
   HISTORY_ENTITIES,
 ].map((entities) => ({ entities, fromKey: '0' }));
 
-const RANGE_COUNT = 4;
+export const PARALLEL_RANGE_COUNT = 3;
 const PREFIX_LENGTH = 4;
 const PREFIX_COUNT = 16 ** PREFIX_LENGTH;
 
@@ -25,7 +25,7 @@ const PREFIX_COUNT = 16 ** PREFIX_LENGTH;
 function splitKeyRange(fromKey: string): PullQuery[] {
   const formatPrefix = (prefix: number) => prefix.toString(16).padStart(PREFIX_LENGTH, '0');
   const firstPrefix = parseInt(fromKey.slice(0, PREFIX_LENGTH), 16);
-  const width = Math.ceil((PREFIX_COUNT - firstPrefix) / RANGE_COUNT);
+  const width = Math.ceil((PREFIX_COUNT - firstPrefix) / PARALLEL_RANGE_COUNT);
   return range(firstPrefix, PREFIX_COUNT, width).map((prefix) => ({
     fromKey: prefix === firstPrefix ? fromKey : formatPrefix(prefix),
     toKey: formatPrefix(Math.min(prefix + width, PREFIX_COUNT) - 1),

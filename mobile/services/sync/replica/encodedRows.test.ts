@@ -7,7 +7,7 @@ const [FIRST_ACCOUNT_ID, SECOND_ACCOUNT_ID] = ['a', 'b'].map(buildId);
 const ACTIVITY_IDS = ['1', '2', '3'].map(buildId);
 
 function buildBatch(overrides) {
-  return new ColumnBatch({
+  const columns = {
     id: packId(ACTIVITY_IDS.join('')),
     accountId: packId(FIRST_ACCOUNT_ID + FIRST_ACCOUNT_ID + SECOND_ACCOUNT_ID),
     syncedAt: [10, 20, 30],
@@ -16,7 +16,11 @@ function buildBatch(overrides) {
     occurredAt: [0, 0, -15],
     body: ['Oldest', 'Newest', 'Middle'],
     ...overrides,
-  });
+  };
+  const lines = Object.entries(columns).map(
+    ([field, column]) => `${field}:${JSON.stringify(column)}`,
+  );
+  return new ColumnBatch(lines.join('\n'));
 }
 
 function createReplica(...batches) {

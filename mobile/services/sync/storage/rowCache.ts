@@ -1,24 +1,14 @@
-import {
-  columnBatchSchema,
-  decodeRows,
-  ENTITIES,
-  type AnyRow,
-  type BatchesByEntity,
-  type Entity,
-  type RowBatch,
-  type SyncPage,
-} from '@lotline/core';
-import { attemptAsync, difference } from 'es-toolkit';
+import { ENTITIES, type BatchesByEntity, type RowBatch, type SyncPage } from '@lotline/core';
+import { attempt, attemptAsync, difference } from 'es-toolkit';
 import { z } from 'zod';
 import { parseJson } from '@/utils/parseJson';
 import { FIRST_SYNC_QUERIES } from '../pullQueries';
 import type { ScopedStorage } from './scopedStorage';
+import { buildSegmentTexts, parseSegment } from './segmentText';
 
 const FORMAT_VERSION = 2;
 const MANIFEST_KEY = 'cache/manifest';
 const SEGMENT_KEY_PREFIX = 'cache/segments/';
-// At 3 bytes for each UTF-16 code unit, this is below Android's limit of about 2 MB for a value.
-const MAX_SEGMENT_LENGTH = 600_000;
 
 const segmentSchema = z.object({
   id: z.number(),
@@ -43,9 +33,6 @@ const manifestSchema = z.object({
   retiredSegments: z.array(segmentSchema),
   nextSegmentId: z.number(),
 });
-
-// Checking every row would double the load time. `length` and the JSON syntax detect damage.
-const segmentRowsSchema = z.union([z.custom<AnyRow[]>(Array.isArray), columnBatchSchema]);
 
 export type Segment = z.output<typeof segmentSchema>;
 export type Manifest = z.output<typeof manifestSchema>;
@@ -76,7 +63,6 @@ export class RowCache {
   manifest = EMPTY_MANIFEST;
   /** The previous process can have ended in the middle of a commit. */
   mayHaveOrphanedSegments = true;
-  private nextSegmentId = EMPTY_MANIFEST.nextSegmentId;
 
   constructor(private readonly storage: ScopedStorage) {}
 
@@ -88,7 +74,10 @@ export class RowCache {
   /** Returns undefined if the segment is missing or damaged. */
   async readSegment(segment: Segment): Promise<RowBatch | undefined> {
     const text = await this.readText(getSegmentKey(segment));
-    return text?.length === segment.length ? parseJson(segmentRowsSchema, text) : undefined;
+    // Checking every row would double the load time. The sizes and the syntax detect damage.
+    if (text?.length !== segment.length) return undefined;
+    const [, batch] = attempt(() => parseSegment(text));
+    return batch?.length === segment.rowCount ? batch : undefined;
   }
 
   /** Restarts the first sync. The next commit persists this. */
@@ -113,13 +102,18 @@ export class RowCache {
     const manifest = { ...this.manifest, ...update };
     const segments = [...manifest.segments];
     // Reusing the ids of a failed commit overwrites the segments that it left behind.
-    this.nextSegmentId = manifest.nextSegmentId;
+    let { nextSegmentId } = manifest;
     for (const entity of ENTITIES) {
-      segments.push(
-        ...(await this.writeSegments(entity, rows[entity] ?? [], batchTexts?.[entity])),
-      );
+      for (const { text, rowCount } of buildSegmentTexts(
+        rows[entity] ?? [],
+        batchTexts?.[entity],
+      )) {
+        const segment = { id: nextSegmentId++, entity, rowCount, length: text.length };
+        await this.storage.writeValue(getSegmentKey(segment), text);
+        segments.push(segment);
+      }
     }
-    await this.writeManifest({ ...manifest, segments, nextSegmentId: this.nextSegmentId });
+    await this.writeManifest({ ...manifest, segments, nextSegmentId });
   }
 
   removeSegments(segments: Segment[]): Promise<void> {
@@ -154,29 +148,5 @@ export class RowCache {
   private async writeManifest(manifest: Manifest): Promise<void> {
     await this.storage.writeValue(MANIFEST_KEY, JSON.stringify(manifest));
     this.manifest = manifest;
-  }
-
-  private async writeSegments(
-    entity: Entity,
-    batch: RowBatch,
-    text = JSON.stringify(decodeRows(batch)),
-  ): Promise<Segment[]> {
-    if (batch.length === 0) return [];
-    if (text.length > MAX_SEGMENT_LENGTH && batch.length > 1) {
-      const rows = decodeRows(batch);
-      const middleIndex = Math.ceil(rows.length / 2);
-      return [
-        ...(await this.writeSegments(entity, rows.slice(0, middleIndex))),
-        ...(await this.writeSegments(entity, rows.slice(middleIndex))),
-      ];
-    }
-    const segment = {
-      id: this.nextSegmentId++,
-      entity,
-      rowCount: batch.length,
-      length: text.length,
-    };
-    await this.storage.writeValue(getSegmentKey(segment), text);
-    return [segment];
   }
 }
