@@ -1,5 +1,4 @@
 import { MAX_REQUEST_BYTES } from '@lotline/core';
-import compression from 'compression';
 import cors from 'cors';
 import { sql } from 'drizzle-orm';
 import express, { json, type Express } from 'express';
@@ -9,7 +8,7 @@ import { createAttachmentRouter, type AttachmentDependencies } from './attachmen
 import { createAuthenticator } from './auth/authenticate';
 import { consumeQuota } from './auth/rateLimits';
 import { createAuthRouter, type AuthDependencies } from './auth/routes';
-import { COMPRESSION_OPTIONS } from './http/compression';
+import { compressResponse } from './http/compression';
 import { createNotFoundError, handleError } from './http/errors';
 import { createRequestLogger, type Logger } from './http/logger';
 import type { Settings } from './settings';
@@ -27,7 +26,7 @@ export function createApp(dependencies: AppDependencies): Express {
   app.set('trust proxy', settings.TRUSTED_PROXY_COUNT);
   app.set('etag', false);
 
-  app.use(createRequestLogger(logger), helmet(), compression(COMPRESSION_OPTIONS));
+  app.use(createRequestLogger(logger), helmet(), compressResponse);
   if (settings.CORS_ORIGINS.length > 0)
     app.use(cors({ origin: settings.CORS_ORIGINS, maxAge: 600 }));
   app.use((_request, response, next) => {

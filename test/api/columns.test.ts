@@ -76,3 +76,15 @@ test('a page whose escaped text exceeds the 2 MB value limit survives a restart'
   const accounts = app.state.replica.listRows('account');
   expect(accounts.filter((account) => account.notes === notes)).toHaveLength(120);
 });
+
+test('a stored column that is damaged but keeps its length is pulled afresh', async ({
+  app,
+  account,
+}) => {
+  const { values } = app.disk;
+  const key = app.disk.listKeys('segments').find((key) => values.get(key).includes('name:["'));
+  values.set(key, values.get(key).replace('name:["', 'name:\0\0'));
+  await app.startApp();
+  await app.engine.requestSync();
+  expect(app.state.replica.findRow('account', account.id).name).toBe(account.name);
+});

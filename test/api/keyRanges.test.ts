@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
 import { expect } from 'vitest';
+import { ConnectionError } from '@/services/api/errors';
 import { buildChange, buildLead } from '../support/apiClient';
 import { test } from '../support/apiTest';
+import { AppHarness } from '../support/appHarness';
 
 const SMALL_PAGES = { pageBytes: 2048, entities: 'account,activity,task' };
 const PAGE_FILLING_TEXT = 'x'.repeat(3000);
@@ -81,4 +83,50 @@ test('next is a cursor for the changes made after the page was read', async ({
 
 test('a range holds no rows of another company', async ({ otherManager, account: _account }) => {
   expect(await pullIds(otherManager, { fromKey: '0' })).toEqual([]);
+});
+
+test('a first sync through edits, lost responses and restarts ends equal to the server', async ({
+  server,
+  manager,
+}) => {
+  const ids = [];
+  while (ids.length < 2000)
+    ids.push(
+      ...(await createRows(
+        manager,
+        range(500).map(() => buildLead({ notes: PAGE_FILLING_TEXT })),
+      )),
+    );
+  const app = new AppHarness(server.url);
+  const edits = [];
+  app.interceptRequest = async (sendRequest) => {
+    const requestNumber = edits.length + 1;
+    const op = requestNumber % 2 === 0 ? 'update' : 'delete';
+    edits.push(
+      manager.pushChange(op, 'account', ids[(requestNumber * 61) % ids.length], { name: 'Edited' }),
+    );
+    await edits.at(-1);
+    const page = await sendRequest();
+    if (requestNumber % 4 === 0) throw new ConnectionError();
+    return page;
+  };
+  await app.startApp();
+  await app.signIn(manager);
+  while (!app.state.isFirstSyncComplete) {
+    await app.startApp();
+    await app.engine.requestSync();
+  }
+  app.restoreConnection();
+  await Promise.all(edits);
+  await app.engine.requestSync();
+  app.storage.crashProcess();
+
+  const listNames = (accounts) =>
+    accounts
+      .filter(({ name }) => name)
+      .map(({ id, name }) => `${id} ${name}`)
+      .sort();
+  expect(listNames(app.state.replica.listRows('account'))).toEqual(
+    listNames((await manager.pullRows()).rows.accounts),
+  );
 });

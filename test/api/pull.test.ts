@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
 import { applyBatch } from '../../server/sync/applyBatch';
 import { writeAsMember } from '../../server/sync/companyClock';
-import { buildChange, buildLead, getTimeMinutesAgo } from '../support/apiClient';
+import { buildLead, getTimeMinutesAgo } from '../support/apiClient';
 import { test } from '../support/apiTest';
 
 async function createLeads(client, leadCount, payload) {

@@ -93,14 +93,23 @@ test('completes against a server that ignores key ranges', async ({ newDevice, b
   newDevice.expectRowsToEqualServer('activity');
 });
 
-test('completes on a link too slow for a full page', async ({ newDevice, backend }) => {
+function limitLinkSpeed({ backend, clock }, bytesPerMs) {
   backend.beforeRequest = ({ pageBytes }) => {
-    const durationMs = pageBytes / 4;
+    const durationMs = pageBytes / bytesPerMs;
     if (durationMs > 10_000) throw new TimeoutError();
-    newDevice.clock.skewMs += durationMs;
+    clock.skewMs += durationMs;
   };
+}
+
+test('needs no retry on a link too slow for a full page', async ({ newDevice }) => {
+  limitLinkSpeed(newDevice, 30);
   await newDevice.startEngine();
-  await newDevice.clock.fireTimers();
+  expect(newDevice.listRows('activity')).toHaveLength(ACTIVITY_COUNT);
+});
+
+test('completes on a link too slow for its first page', async ({ newDevice }) => {
+  limitLinkSpeed(newDevice, 4);
+  await newDevice.startEngine();
   await newDevice.clock.fireTimers();
   expect(newDevice.listRows('activity')).toHaveLength(ACTIVITY_COUNT);
 });

@@ -70,7 +70,6 @@ export function AccountListScreen() {
       </Toolbar>
       <VirtualList
         data={accounts}
-        keyExtractor={(item) => item.packedId}
         // A new search or filter starts at the top.
         key={filterKey}
         renderItem={({ item }) => <AccountCard account={item.decodeRow()} />}

@@ -4,13 +4,13 @@ import { FloatingAddButton } from '@/components/ui/FloatingAddButton';
 import { Screen } from '@/components/ui/Screen';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { useChildRows, useRow } from '@/hooks/useRows';
+import { useLazyRows, useRow } from '@/hooks/useRows';
 import type { ScreenProps } from '@/types/navigation';
 
 export function AccountActivityScreen({ navigation, route }: ScreenProps<'AccountActivity'>) {
   const { accountId } = route.params;
   const account = useRow('account', accountId);
-  const activities = useChildRows('activity', accountId);
+  const activities = useLazyRows('activity', accountId);
   const now = useCurrentTime();
   if (!account) return <MissingRecordScreen entity="account" />;
   return (
@@ -18,7 +18,11 @@ export function AccountActivityScreen({ navigation, route }: ScreenProps<'Accoun
       <VirtualList
         data={activities}
         renderItem={({ item, index }) => (
-          <TimelineEntry activity={item} now={now} isLast={index === activities.length - 1} />
+          <TimelineEntry
+            activity={item.decodeRow()}
+            now={now}
+            isLast={index === activities.length - 1}
+          />
         )}
       />
       <FloatingAddButton

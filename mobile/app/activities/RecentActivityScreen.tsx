@@ -12,7 +12,6 @@ export function RecentActivityScreen() {
     <Screen title="Recent activity">
       <VirtualList
         data={activities}
-        keyExtractor={(item) => item.packedId}
         renderItem={({ item }) => <ActivityCard activity={item.decodeRow()} now={now} />}
         ListEmptyComponent={
           <SyncedEmptyState

@@ -2,14 +2,14 @@ import { ExpandableList } from '@/components/ui/ExpandableList';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { useChildRows } from '@/hooks/useRows';
+import { useLazyRows } from '@/hooks/useRows';
 import { useIsDataComplete } from '@/hooks/useSyncState';
 import { TimelineEntry } from './ActivityEntry';
 
 export function ActivitySection({ accountId }: { accountId: string }) {
   const navigation = useAppNavigation();
   const now = useCurrentTime();
-  const activities = useChildRows('activity', accountId);
+  const activities = useLazyRows('activity', accountId);
   const isHistoryComplete = useIsDataComplete();
   const addActivity = () => navigation.navigate('ActivityForm', { defaults: { accountId } });
   return (
@@ -28,7 +28,7 @@ export function ActivitySection({ accountId }: { accountId: string }) {
         itemName="activity"
         onShowAll={() => navigation.navigate('AccountActivity', { accountId })}
         renderItem={(activity, isLast) => (
-          <TimelineEntry activity={activity} now={now} isLast={isLast} />
+          <TimelineEntry activity={activity.decodeRow()} now={now} isLast={isLast} />
         )}
       />
     </SectionCard>

@@ -9,7 +9,7 @@ function Separator() {
   return <View style={styles.separator} />;
 }
 
-export function VirtualList<Item>(listProps: FlatListProps<Item>) {
+export function VirtualList<Item extends { id: string }>(listProps: FlatListProps<Item>) {
   const contentPadding = useContentPadding();
   const refreshProps = usePullToRefresh();
   return (

@@ -20,7 +20,8 @@ async function fetchTimedPage(
   try {
     const page = await backend.fetchPage(request, signal);
     const durationMs = clock.getTime() - startTime;
-    if (isWholeKeyRange(request)) pullWindowBytes.recordProbe(durationMs, request.pageBytes);
+    const isFullFirstPage = isWholeKeyRange(request) && page.hasMore;
+    if (isFullFirstPage) pullWindowBytes.recordProbe(durationMs, request.pageBytes);
     else pullWindowBytes.recordSuccess(durationMs);
     // The server reads its clock before the download, which takes most of a slow request's time.
     const deviceTime = startTime + clamp(durationMs / 2, 0, MAX_REQUEST_LATENCY_MS);
@@ -45,8 +46,9 @@ export async function* fetchPages(
 
   function startRequests(candidates: PullQuery[]) {
     const windowBytes = context.pullWindowBytes.value;
+    const maxRequestCount = Math.max(Math.floor(windowBytes / MAX_PAGE_BYTES), 1);
     for (const query of candidates) {
-      if (requests.has(query) || requests.size >= windowBytes / MAX_PAGE_BYTES) continue;
+      if (requests.has(query) || requests.size >= maxRequestCount) continue;
       const pageBytes = Math.min(
         windowBytes,
         isWholeKeyRange(query) ? FIRST_PAGE_BYTES : MAX_PAGE_BYTES,

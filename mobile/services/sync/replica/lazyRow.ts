@@ -12,6 +12,10 @@ export class LazyRow<R extends AnyRow = AnyRow> {
     private readonly rowIndex = 0,
   ) {}
 
+  get id(): string {
+    return this.readField('id');
+  }
+
   readField<Field extends keyof R & string>(field: Field): R[Field] {
     const { source } = this;
     return source instanceof ColumnBatch

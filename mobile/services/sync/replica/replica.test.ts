@@ -57,8 +57,7 @@ describe('account search', () => {
     ['  ', ['obrien', 'pena']],
     ['pena lawn', []],
   ])('%j finds %j', ([query, expectedIds]) => {
-    const accounts = createReplica(rows).accountSearch.findAccounts(query);
-    expect(accounts.map((account) => account.readField('id'))).toEqual(expectedIds);
+    expect(listIds(createReplica(rows).accountSearch.findAccounts(query))).toEqual(expectedIds);
   });
 
   test('a deleted contact no longer matches', () => {
