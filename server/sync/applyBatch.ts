@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import {
   applyChange,
   encodeRow,
@@ -7,7 +6,6 @@ import {
   idSchema,
   isDeleted,
   parseChange,
-  type AnyRow,
   type Author,
   type Change,
   type ChangeOutcome,
@@ -32,13 +30,6 @@ interface BatchItem {
   parseError?: string;
 }
 
-interface AppliedItem {
-  item: BatchItem;
-  entry?: LogEntry;
-  /** The target row as it was just after this item. */
-  row?: AnyRow;
-}
-
 const sentIdSchema = z.object({ id: z.string() });
 
 function parseBatchItem(input: unknown): BatchItem {
@@ -59,24 +50,17 @@ function applyItem(workingSet: WorkingSet, item: BatchItem, author: Author): Log
   return id ? [{ id, outcome: buildRejection(item) }] : [];
 }
 
-function buildResult({ item, entry, row }: AppliedItem): WireResult {
+function buildResult(
+  workingSet: WorkingSet,
+  item: BatchItem,
+  entry: LogEntry | undefined,
+): WireResult {
   const id = item.sentId;
-  const { outcome = buildRejection(item), entity } = entry ?? {};
-  if (outcome.status === 'rejected' || !entity) return { id, ...outcome };
+  const { outcome = buildRejection(item), entity, entityId } = entry ?? {};
+  if (outcome.status === 'rejected' || !entity || !entityId) return { id, ...outcome };
+  const row = workingSet.findRow(entity, entityId);
   const overwrote = outcome.overwrote && encodeTimestamps(outcome.overwrote);
   return { id, ...outcome, overwrote, row: row && encodeRow(entity, row) };
-}
-
-async function saveBatch(
-  { transaction, author }: CompanyWrite,
-  workingSet: WorkingSet,
-  entries: LogEntry[],
-): Promise<void> {
-  for (const entity of ENTITIES) {
-    const rows = workingSet.listModifiedRows(entity);
-    if (rows.length > 0) await upsertRows(transaction, author.companyId, entity, rows);
-  }
-  await insertLogEntries(transaction, author, entries);
 }
 
 /**
@@ -97,7 +81,7 @@ export async function applyBatch(write: CompanyWrite, inputs: unknown[]) {
   const workingSet = await loadWorkingSet(write, changes, [...entriesById.values()]);
 
   const newEntries: LogEntry[] = [];
-  const appliedItems = items.map((item): AppliedItem => {
+  const results = items.map((item) => {
     const { id = '' } = item;
     if (!entriesById.has(id)) {
       for (const entry of applyItem(workingSet, item, author)) {
@@ -105,19 +89,13 @@ export async function applyBatch(write: CompanyWrite, inputs: unknown[]) {
         newEntries.push(entry);
       }
     }
-    const entry = entriesById.get(id);
-    const { entity, entityId } = entry ?? {};
-    return {
-      item,
-      entry,
-      row: entity && entityId ? workingSet.findRow(entity, entityId) : undefined,
-    };
+    return buildResult(workingSet, item, entriesById.get(id));
   });
 
-  // The results are built once the first statement is sent, while PostgreSQL runs it.
-  const [, results] = await Promise.all([
-    saveBatch(write, workingSet, newEntries),
-    setImmediate().then(() => appliedItems.map(buildResult)),
-  ]);
+  for (const entity of ENTITIES) {
+    const rows = workingSet.listModifiedRows(entity);
+    if (rows.length > 0) await upsertRows(transaction, author.companyId, entity, rows);
+  }
+  await insertLogEntries(transaction, author, newEntries);
   return { results, hasDeletedFiles: workingSet.listModifiedRows('attachment').some(isDeleted) };
 }

@@ -35,9 +35,6 @@ export function encodePlainPage(page: Page) {
 /** Each batch is a section of its own, so that a device can store it without serializing it again. */
 export function encodeColumnarPage(page: Page): string {
   const batches = listBatches(page);
-  const header = {
-    ...buildEnvelope(page),
-    entities: batches.map(({ entity }) => entity),
-  };
+  const header = { ...buildEnvelope(page), entities: batches.map(({ entity }) => entity) };
   return [JSON.stringify(header), ...batches.map(({ text }) => text), ''].join(SECTION_TERMINATOR);
 }

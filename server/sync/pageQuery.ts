@@ -64,7 +64,7 @@ function buildBatchQuery(entity: Entity, order: PageOrder): SQL<string | null> {
     having count(*) > 0)`;
 }
 
-/** One statement, and so one snapshot. PostgreSQL builds the JSON, and the server forwards it. */
+/** One statement, and so one snapshot. PostgreSQL builds the text, and the server forwards it. */
 export function preparePageQuery(database: Database, entities: Entity[], order: PageOrder) {
   const batchTexts = Object.fromEntries(
     entities.map((entity) => [entity, buildBatchQuery(entity, order)]),
@@ -79,7 +79,7 @@ export function preparePageQuery(database: Database, entities: Entity[], order: 
     .leftJoin(sql`(${buildPageEndQuery(entities, order)}) as page_end`, sql`true`)
     .where(eq(companyClocks.companyId, parameters.companyId))
     .prepare(
-      `page_by_${order.name}_${entities.map((entity) => ENTITIES.indexOf(entity)).join('')}`,
+      `page_by_${order.name}_${entities.map((entity) => ENTITIES.indexOf(entity)).join('_')}`,
     );
 }
 

@@ -104,10 +104,8 @@ export class RowCache {
     // Reusing the ids of a failed commit overwrites the segments that it left behind.
     let { nextSegmentId } = manifest;
     for (const entity of ENTITIES) {
-      for (const { text, rowCount } of buildSegmentTexts(
-        rows[entity] ?? [],
-        batchTexts?.[entity],
-      )) {
+      const segmentTexts = buildSegmentTexts(rows[entity] ?? [], batchTexts?.[entity]);
+      for (const { text, rowCount } of segmentTexts) {
         const segment = { id: nextSegmentId++, entity, rowCount, length: text.length };
         await this.storage.writeValue(getSegmentKey(segment), text);
         segments.push(segment);
