@@ -8,14 +8,11 @@ const FAST_RESPONSE_MS = 2500;
  * A request size that shrinks when a request may have been too large, and recovers on a fast link.
  */
 export class AdaptiveLimit {
-  value: number;
-
   constructor(
     private readonly minimum: number,
     private readonly maximum: number,
-  ) {
-    this.value = maximum;
-  }
+    public value = maximum,
+  ) {}
 
   recordFailure(error: unknown, requestSize: number): void {
     if (error instanceof TimeoutError || hasStatus(error, 400, 413)) this.setValue(requestSize / 4);

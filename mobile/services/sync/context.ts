@@ -9,7 +9,6 @@ import { Mutex } from 'es-toolkit';
 import type { SyncBackend } from '@/services/api/sync';
 import type { Clock, DeviceEvents } from '@/services/device/ports';
 import { AdaptiveLimit } from './adaptiveLimit';
-import { PARALLEL_RANGE_COUNT } from './pullQueries';
 import { Replica } from './replica/replica';
 import { ChangeQueue } from './storage/changeQueue';
 import { createNoticeList } from './storage/notices';
@@ -17,6 +16,8 @@ import { RowCache } from './storage/rowCache';
 import type { ScopedStorage } from './storage/scopedStorage';
 import { ServerClock } from './storage/serverClock';
 import { createSyncStore, type SyncState } from './store';
+
+const MAX_PULL_WINDOW_BYTES = 6 * MAX_PAGE_BYTES;
 
 export interface EngineDependencies {
   member: Author;
@@ -43,7 +44,7 @@ export function createSyncContext(dependencies: EngineDependencies) {
     saveMutex: new Mutex(),
     batchSize: new AdaptiveLimit(1, MAX_CHANGES_PER_REQUEST),
     /** The total size of the pages that are requested at one time. */
-    pullWindowBytes: new AdaptiveLimit(MIN_PAGE_BYTES, PARALLEL_RANGE_COUNT * MAX_PAGE_BYTES),
+    pullWindowBytes: new AdaptiveLimit(MIN_PAGE_BYTES, MAX_PULL_WINDOW_BYTES, MAX_PAGE_BYTES),
   };
 }
 

@@ -11,6 +11,12 @@ const FIRST_PAGE_BYTES = 128 * 1024;
 
 type TimedPage = SyncPage & { clockSample: ClockSample };
 
+interface PageResponse {
+  query: PullQuery;
+  page: TimedPage;
+  followingQueries: PullQuery[];
+}
+
 async function fetchTimedPage(
   { backend, clock, pullWindowBytes }: SyncContext,
   request: PageRequest,
@@ -41,7 +47,7 @@ export async function* fetchPages(
   queries: PullQuery[],
 ): AsyncGenerator<{ page: TimedPage; remainingQueries: PullQuery[] }> {
   const abortController = new AbortController();
-  const requests = new Map<PullQuery, Promise<{ query: PullQuery; page: TimedPage }>>();
+  const requests = new Map<PullQuery, Promise<PageResponse>>();
   let remainingQueries = queries;
 
   function startRequests(candidates: PullQuery[]) {
@@ -53,12 +59,15 @@ export async function* fetchPages(
         windowBytes,
         isWholeKeyRange(query) ? FIRST_PAGE_BYTES : MAX_PAGE_BYTES,
       );
-      const request = fetchTimedPage(context, { ...query, pageBytes }, abortController.signal).then(
-        (page) => ({ query, page }),
-      );
+      const request = { ...query, pageBytes };
+      const response = fetchTimedPage(context, request, abortController.signal).then((page) => ({
+        query,
+        page,
+        followingQueries: listFollowingQueries(request, page),
+      }));
       // The request may fail before it is awaited, or never be awaited.
-      request.catch(noop);
-      requests.set(query, request);
+      response.catch(noop);
+      requests.set(query, response);
     }
   }
 
@@ -66,10 +75,10 @@ export async function* fetchPages(
     // Later queries wait for the first page, which shows how much capacity the first one needs.
     startRequests(queries.slice(0, 1));
     while (requests.size > 0) {
-      const { query, page } = await Promise.race(requests.values());
+      const { query, page, followingQueries } = await Promise.race(requests.values());
       requests.delete(query);
       remainingQueries = remainingQueries.flatMap((other) =>
-        other === query ? listFollowingQueries(query, page) : other,
+        other === query ? followingQueries : other,
       );
       startRequests(remainingQueries);
       yield { page, remainingQueries };

@@ -1,4 +1,4 @@
-import { ENTITIES, type Entity, type SyncPage } from '@lotline/core';
+import { ENTITIES, MAX_PAGE_BYTES, type Entity, type SyncPage } from '@lotline/core';
 import { difference, range } from 'es-toolkit';
 import type { PageRequest } from '@/services/api/sync';
 
@@ -17,15 +17,23 @@ export const FIRST_SYNC_QUERIES: PullQuery[] = [
   HISTORY_ENTITIES,
 ].map((entities) => ({ entities, fromKey: '0' }));
 
-export const PARALLEL_RANGE_COUNT = 3;
+const MAX_RANGE_COUNT = 32;
+/** Less than a page, because a range's size is an estimate. */
+const RANGE_BYTES = 0.9 * MAX_PAGE_BYTES;
 const PREFIX_LENGTH = 4;
 const PREFIX_COUNT = 16 ** PREFIX_LENGTH;
 
-/** Splits the keys from `fromKey` on. Ids are random, so the ranges hold about as many rows each. */
-function splitKeyRange(fromKey: string): PullQuery[] {
+/**
+ * Splits the keys from `fromKey` on into ranges of about one page. Ids are random, so the size of
+ * the rows before `fromKey` predicts the size of the rest.
+ */
+function splitKeyRange(fromKey: string, precedingBytes: number): PullQuery[] {
   const formatPrefix = (prefix: number) => prefix.toString(16).padStart(PREFIX_LENGTH, '0');
   const firstPrefix = parseInt(fromKey.slice(0, PREFIX_LENGTH), 16);
-  const width = Math.ceil((PREFIX_COUNT - firstPrefix) / PARALLEL_RANGE_COUNT);
+  const remainingPrefixCount = PREFIX_COUNT - firstPrefix;
+  const remainingBytes = (precedingBytes * remainingPrefixCount) / (firstPrefix + 1);
+  const rangeCount = Math.min(Math.ceil(remainingBytes / RANGE_BYTES), MAX_RANGE_COUNT);
+  const width = Math.ceil(remainingPrefixCount / rangeCount);
   return range(firstPrefix, PREFIX_COUNT, width).map((prefix) => ({
     fromKey: prefix === firstPrefix ? fromKey : formatPrefix(prefix),
     toKey: formatPrefix(Math.min(prefix + width, PREFIX_COUNT) - 1),
@@ -36,12 +44,15 @@ export function isWholeKeyRange({ fromKey, toKey }: PullQuery): boolean {
   return fromKey !== undefined && toKey === undefined;
 }
 
-/** Returns the queries for the rows of `query` that follow `page`. They can run in parallel. */
-export function listFollowingQueries(query: PullQuery, page: SyncPage): PullQuery[] {
+/** Returns the queries for the requested rows that follow `page`. They can run in parallel. */
+export function listFollowingQueries(
+  { pageBytes, ...query }: PageRequest,
+  page: SyncPage,
+): PullQuery[] {
   if (!query.fromKey) return page.hasMore ? [{ ...query, since: page.next }] : [];
   if (!page.nextKey) return [];
   const keyRanges = isWholeKeyRange(query)
-    ? splitKeyRange(page.nextKey)
+    ? splitKeyRange(page.nextKey, pageBytes)
     : [{ fromKey: page.nextKey }];
   return keyRanges.map((keyRange) => ({ ...query, ...keyRange }));
 }
