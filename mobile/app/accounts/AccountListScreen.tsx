@@ -13,8 +13,9 @@ import { Screen, Toolbar } from '@/components/ui/Screen';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { ACCOUNT_STATUS_LABELS, ACCOUNT_TYPE_LABELS } from '@/constants/labels';
 import { spacing } from '@/constants/theme';
-import { useAccountList, useSearchWarmUp, type AccountFilter } from '@/hooks/useAccounts';
+import { useAccountList, type AccountFilter } from '@/hooks/useAccounts';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useReplicaWarmUp } from '@/hooks/useReplicaWarmUp';
 
 export function AccountListScreen() {
   const navigation = useAppNavigation();
@@ -23,7 +24,7 @@ export function AccountListScreen() {
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const deferredQuery = useDeferredValue(query);
   const { accounts, accountsByType } = useAccountList(deferredQuery, filter);
-  useSearchWarmUp();
+  useReplicaWarmUp();
   const filterKey = [deferredQuery, filter.type, filter.status].join('');
 
   function selectType(type: AccountFilter['type']) {
