@@ -32,8 +32,7 @@ export class Replica implements RowReader {
   /** Reads the tables as they are, without replaying the queue. */
   private readonly tableReader: RowReader = {
     findRow: (entity, id) => this.tables[entity].findRow(id),
-    listChildren: (entity, parentId) =>
-      this.tables[entity].findChildList(parentId)?.listRows() ?? [],
+    listChildren: (entity, parentId) => this.tables[entity].listChildren(parentId),
   };
   private replayedChanges: Change[] = [];
 
@@ -51,8 +50,7 @@ export class Replica implements RowReader {
   }
 
   listChildren<E extends Entity>(entity: E, parentId: string): readonly Row<E>[] {
-    const list = this.getReplayedTable(entity).findChildList(parentId);
-    return (list?.listRows() ?? EMPTY_LIST) as readonly Row<E>[];
+    return this.getReplayedTable(entity).listChildren(parentId) as readonly Row<E>[];
   }
 
   /** Like `listRows`, or with `parentId` like `listChildren`, but decodes no row. */

@@ -7,7 +7,7 @@ import {
   type RowBatch,
 } from '@lotline/core';
 import { LazyRow } from './lazyRow';
-import { SortedList } from './sortedList';
+import { EMPTY_LIST, SortedList } from './sortedList';
 
 /** The rows of one entity as the user sees them: confirmed rows with pending writes on top. */
 export class Table {
@@ -43,6 +43,10 @@ export class Table {
 
   findChildList(parentId: string): SortedList | undefined {
     return this.listsByPackedParentId.get(packId(parentId));
+  }
+
+  listChildren(parentId: string): readonly AnyRow[] {
+    return this.findChildList(parentId)?.listRows() ?? EMPTY_LIST;
   }
 
   isPending(id: string): boolean {

@@ -1,15 +1,15 @@
 import { ColumnBatch, decodeRows, type AnyRow, type RowBatch } from '@lotline/core';
-import { chunk } from 'es-toolkit';
+import { chunk, once } from 'es-toolkit';
 
 // Android cannot read back a value of more than about 2 MB.
 const MAX_SEGMENT_BYTES = 1_800_000;
 const MAX_CHARACTER_BYTES = 4;
 
 // Reused, because a new buffer for each page makes the first sync about 5% slower.
-const sizeCheckBuffer = new Uint8Array(MAX_SEGMENT_BYTES + MAX_CHARACTER_BYTES);
+const getSizeCheckBuffer = once(() => new Uint8Array(MAX_SEGMENT_BYTES + MAX_CHARACTER_BYTES));
 
 function fitsInSegment(text: string): boolean {
-  return new TextEncoder().encodeInto(text, sizeCheckBuffer).written <= MAX_SEGMENT_BYTES;
+  return new TextEncoder().encodeInto(text, getSizeCheckBuffer()).written <= MAX_SEGMENT_BYTES;
 }
 
 /** Splits `batch` into as many texts as its size needs. Pass the text that it came from, if any. */
