@@ -1,14 +1,18 @@
 import { decodeRows, encodeTimestamps, syncResponseSchema } from '@lotline/core';
 import { isNil, omitBy } from 'es-toolkit';
 import { expect } from 'vitest';
+import { createHttpClient } from '@/services/api/httpClient';
+import { createSyncBackend } from '@/services/api/sync';
 import { buildLead } from '../support/apiClient';
 import { test } from '../support/apiTest';
 
 const fetchColumnarPage = async (client) => String(await client.fetchPage({ format: 'columns' }));
 
+const toWireRows = (batch) => decodeRows(batch).map((row) => omitBy(encodeTimestamps(row), isNil));
+
 async function fetchDecodedRows(client, entity) {
   const { rows } = syncResponseSchema.parse(await fetchColumnarPage(client));
-  return decodeRows(rows[entity]).map((row) => omitBy(encodeTimestamps(row), isNil));
+  return toWireRows(rows[entity]);
 }
 
 test('columns decode to the stored rows, with and without optional values', async ({
@@ -27,6 +31,27 @@ test('columns decode to the stored rows, with and without optional values', asyn
     await manager.createRow('task', { title: 'Overdue', dueAt: '1970-01-01T00:00:00.000Z' }),
   ];
   expect(await fetchDecodedRows(manager, 'task')).toEqual(tasks.map((task) => omitBy(task, isNil)));
+});
+
+test('the app reads the same rows from a server that ignores the format', async ({
+  server,
+  manager,
+  account,
+}) => {
+  const address = { city: 'Peña', lat: 1.5, lon: 2 };
+  await manager.createRow('jobsite', {
+    accountId: account.id,
+    label: 'Pool',
+    areaSqm: 1011.7141056,
+    address,
+  });
+  const client = createHttpClient({ serverUrl: server.url, token: manager.token });
+  const backend = createSyncBackend({
+    requestJson: (schema, config) => client.requestJson(schema, { ...config, params: {} }),
+  });
+  const { rows } = await backend.fetchPage({});
+  expect(toWireRows(rows.jobsite)).toEqual(await fetchDecodedRows(manager, 'jobsite'));
+  expect(rows.jobsite).toMatchObject([{ areaSqm: 1011.7141056, address }]);
 });
 
 test('the columns of a deleted row hold none of its content', async ({ manager, account }) => {

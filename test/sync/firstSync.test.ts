@@ -6,14 +6,18 @@ import { EngineHarness, test as engineTest } from '../support/engineTest';
 
 const ACTIVITY_COUNT = 2500;
 
+function createNotes(backend, teammate, accountId, noteCount) {
+  for (const index of range(noteCount))
+    backend.writeRow(teammate, 'create', 'activity', randomUUID(), {
+      accountId,
+      kind: 'note',
+      body: `Note ${index}`,
+    });
+}
+
 const test = engineTest.extend({
   async newDevice({ backend, teammate, accountId }, provide) {
-    for (const index of range(ACTIVITY_COUNT))
-      backend.writeRow(teammate, 'create', 'activity', randomUUID(), {
-        accountId,
-        kind: 'note',
-        body: `Note ${index}`,
-      });
+    createNotes(backend, teammate, accountId, ACTIVITY_COUNT);
     backend.writeRow(teammate, 'create', 'task', randomUUID(), { title: 'Newest row' });
     await provide(new EngineHarness(backend, teammate));
   },
@@ -75,13 +79,17 @@ test('includes a task that moves into a key range that is already stored', async
 test('pulls a range again if a later range was stored before it failed', async ({
   newDevice,
   backend,
+  teammate,
 }) => {
-  backend.beforeResponse = async ({ toKey = 'ffff' }) => {
-    if (toKey === 'ffff') return;
-    await delay(0);
-    throw new ConnectionError();
-  };
+  // With the first page this low in the keys, the rest is split into many ranges.
+  const { id } = backend.writeRow(teammate, 'create', 'account', `0000${randomUUID().slice(4)}`, {
+    name: 'Lead',
+  });
+  createNotes(backend, teammate, id, 1000);
+  const failRange = vi.fn(() => delay(0).then(() => Promise.reject(new ConnectionError())));
+  backend.beforeResponse = ({ toKey = 'ffff' }) => toKey !== 'ffff' && failRange();
   await newDevice.startEngine();
+  expect(failRange).toHaveBeenCalled();
   backend.beforeResponse = noop;
   await newDevice.startEngine();
   newDevice.expectRowsToEqualServer('activity');
